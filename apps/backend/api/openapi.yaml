@@ -1,0 +1,783 @@
+# Generated from api/spec by "npm run generate". DO NOT EDIT.
+openapi: 3.0.3
+info:
+  title: Tidelle API
+  version: 1.0.0
+security:
+  - bearerAuth: []
+paths:
+  /auth/email/code:
+    post:
+      operationId: requestEmailCode
+      description: "Error codes: invalid_email, rate_limited, mail_unavailable."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmailCodeRequest"
+      responses:
+        "204":
+          description: The code was sent.
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/email/verify:
+    post:
+      operationId: signInWithEmail
+      description: "Error codes: invalid_email, code_incorrect, code_expired, rate_limited."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmailCredentials"
+      responses:
+        "200":
+          description: A new session. The first sign-in creates the account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/session:
+    delete:
+      operationId: revokeSession
+      responses:
+        "204":
+          description: The calling session is revoked.
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/sessions:
+    delete:
+      operationId: revokeAllSessions
+      responses:
+        "204":
+          description: Every session of the user is revoked.
+        default:
+          $ref: "#/components/responses/Failure"
+  /account:
+    get:
+      operationId: getAccount
+      responses:
+        "200":
+          description: The signed-in account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Failure"
+    patch:
+      operationId: updateAccount
+      description: "Error codes: display_name_invalid, display_name_reserved."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AccountUpdate"
+      responses:
+        "200":
+          description: The updated account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Failure"
+  /calendar/callback:
+    get:
+      operationId: handleCalendarCallback
+      tags:
+        - raw
+      security: []
+      responses:
+        default:
+          $ref: "#/components/responses/Failure"
+  /ws:
+    get:
+      operationId: openFeedSocket
+      tags:
+        - raw
+      security: []
+      responses:
+        default:
+          $ref: "#/components/responses/Failure"
+  /health/live:
+    get:
+      operationId: getLiveness
+      security: []
+      responses:
+        "204":
+          description: The process is running.
+        default:
+          $ref: "#/components/responses/Failure"
+  /health/ready:
+    get:
+      operationId: getReadiness
+      security: []
+      responses:
+        "204":
+          description: PostgreSQL is reachable.
+        default:
+          $ref: "#/components/responses/Failure"
+  /tracks/{id}/file:
+    get:
+      operationId: getTrackFile
+      tags:
+        - raw
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        default:
+          $ref: "#/components/responses/Failure"
+  /v/{token}:
+    get:
+      operationId: getViewerPage
+      tags:
+        - raw
+      security: []
+      parameters:
+        - name: token
+          in: path
+          required: true
+          schema:
+            type: string
+      responses:
+        default:
+          $ref: "#/components/responses/Failure"
+  /sync/push:
+    post:
+      operationId: pushRecords
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushBatch"
+      responses:
+        "200":
+          description: One result per record, in request order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PushResults"
+        default:
+          $ref: "#/components/responses/Failure"
+  /sync/pull:
+    get:
+      operationId: pullRecords
+      description: "Error codes: invalid_cursor, sync_epoch_changed."
+      parameters:
+        - name: since
+          in: query
+          description: The cursor of the previous page. Omit it to start from the first
+            record.
+          schema:
+            type: string
+      responses:
+        "200":
+          description: Up to 500 records in revision order.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PullPage"
+        default:
+          $ref: "#/components/responses/Failure"
+components:
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+  responses:
+    Failure:
+      description: Any 4xx or 5xx status.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/ErrorBody"
+  schemas:
+    EmailCodeRequest:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          maxLength: 254
+          x-oapi-codegen-extra-tags:
+            binding: max=254,text
+    EmailCredentials:
+      type: object
+      required:
+        - email
+        - code
+      properties:
+        email:
+          type: string
+          maxLength: 254
+          x-oapi-codegen-extra-tags:
+            binding: max=254,text
+        code:
+          type: string
+          minLength: 8
+          maxLength: 8
+          x-oapi-codegen-extra-tags:
+            binding: min=8,max=8,text
+    Session:
+      type: object
+      required:
+        - token
+        - account
+      properties:
+        token:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        account:
+          $ref: "#/components/schemas/Account"
+    Account:
+      type: object
+      required:
+        - id
+        - email
+        - displayName
+        - isModerator
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        email:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text
+        displayName:
+          type: string
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text
+        isModerator:
+          type: boolean
+    AccountUpdate:
+      type: object
+      required:
+        - displayName
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 30
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=30,text
+    ErrorBody:
+      type: object
+      required:
+        - code
+        - message
+      properties:
+        code:
+          type: string
+          description: Stable identifier that clients branch on.
+          x-oapi-codegen-extra-tags:
+            binding: text
+        message:
+          type: string
+          description: Technical description; never shown to users.
+          x-oapi-codegen-extra-tags:
+            binding: text
+        retryAfterSeconds:
+          type: integer
+          description: Present with status 429.
+    LocalDate:
+      type: string
+      format: date
+      description: A calendar date without a time zone.
+      x-go-type: string
+      x-binding: datetime=2006-01-02
+    SyncEntity:
+      type: string
+      enum:
+        - profile
+        - cycle
+        - dayEntry
+        - habit
+        - habitCheck
+        - achievement
+    SyncRecord:
+      type: object
+      required:
+        - entity
+        - id
+        - updatedAt
+        - mutationId
+      properties:
+        entity:
+          allOf:
+            - $ref: "#/components/schemas/SyncEntity"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=profile cycle dayEntry habit habitCheck achievement
+        id:
+          type: string
+          minLength: 1
+          maxLength: 100
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=100,text
+        updatedAt:
+          type: integer
+          description: Milliseconds since the Unix epoch, from the device's clock.
+          minimum: 1
+          maximum: 8640000000000000
+          x-go-type: int64
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=8640000000000000
+        mutationId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        payload:
+          description: Absent in a tombstone. Validated per record against the entity's
+            schema.
+          x-go-type: json.RawMessage
+          x-go-type-skip-optional-pointer: true
+          anyOf:
+            - $ref: "#/components/schemas/ProfilePayload"
+            - $ref: "#/components/schemas/CyclePayload"
+            - $ref: "#/components/schemas/DayEntryPayload"
+            - $ref: "#/components/schemas/HabitPayload"
+            - $ref: "#/components/schemas/HabitCheckPayload"
+            - $ref: "#/components/schemas/AchievementPayload"
+    PushBatch:
+      type: object
+      required:
+        - records
+      properties:
+        records:
+          type: array
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/SyncRecord"
+          x-oapi-codegen-extra-tags:
+            binding: required,max=200,dive
+    PushResults:
+      type: object
+      required:
+        - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: "#/components/schemas/PushResult"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
+    PushResult:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          type: string
+          enum:
+            - applied
+            - superseded
+            - rejected
+          x-oapi-codegen-extra-tags:
+            binding: oneof=applied superseded rejected
+        winner:
+          $ref: "#/components/schemas/SyncRecord"
+        code:
+          type: string
+          description: invalid_payload, id_mismatch, future_date, end_before_start or
+            duplicate_record.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text
+    PullPage:
+      type: object
+      required:
+        - records
+        - cursor
+        - hasMore
+      properties:
+        records:
+          type: array
+          items:
+            $ref: "#/components/schemas/SyncRecord"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
+        cursor:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        hasMore:
+          type: boolean
+    ProfilePayload:
+      type: object
+      description: The record id is "profile".
+      required:
+        - timeZone
+        - typicalCycleLength
+        - pausedSince
+        - pauseReason
+        - pastPauses
+        - disclaimerVersion
+        - disclaimerAcceptedAt
+        - weekStart
+        - hideFertileDays
+        - lateNoticeEnabled
+        - periodReminderDays
+        - notificationDetailsEnabled
+      properties:
+        timeZone:
+          type: string
+          minLength: 1
+          maxLength: 64
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=64,text
+        typicalCycleLength:
+          type: integer
+          nullable: true
+          minimum: 18
+          maximum: 90
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=18,max=90
+        pausedSince:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text,datetime=2006-01-02
+        pauseReason:
+          type: string
+          nullable: true
+          enum:
+            - pregnancy
+            - breastfeeding
+            - contraception
+            - other
+            - null
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=pregnancy breastfeeding contraception other
+        pastPauses:
+          type: array
+          maxItems: 500
+          items:
+            $ref: "#/components/schemas/DateRange"
+          x-oapi-codegen-extra-tags:
+            binding: required,max=500,dive
+        disclaimerVersion:
+          type: integer
+          minimum: 0
+          maximum: 10000
+          x-oapi-codegen-extra-tags:
+            binding: min=0,max=10000
+        disclaimerAcceptedAt:
+          type: string
+          format: date-time
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,required
+        weekStart:
+          type: integer
+          nullable: true
+          minimum: 0
+          maximum: 6
+          description: 0 is Sunday.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=6
+        hideFertileDays:
+          type: boolean
+        lateNoticeEnabled:
+          type: boolean
+        periodReminderDays:
+          type: integer
+          nullable: true
+          minimum: 1
+          maximum: 5
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=5
+        notificationDetailsEnabled:
+          type: boolean
+    DateRange:
+      type: object
+      description: Both dates are inclusive.
+      required:
+        - startDate
+        - endDate
+      properties:
+        startDate:
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: text,datetime=2006-01-02
+        endDate:
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: text,datetime=2006-01-02
+    CyclePayload:
+      type: object
+      description: The record id is startDate.
+      required:
+        - startDate
+        - endDate
+        - excluded
+        - lengthConfirmed
+        - loggedOn
+      properties:
+        startDate:
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: text,datetime=2006-01-02
+        endDate:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text,datetime=2006-01-02
+        excluded:
+          type: boolean
+        lengthConfirmed:
+          type: boolean
+          description: The user confirmed that no period is missing from this cycle.
+        loggedOn:
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: text,datetime=2006-01-02
+    DayEntryPayload:
+      type: object
+      description: The record id is date.
+      required:
+        - date
+        - flow
+        - mood
+        - symptoms
+        - note
+      properties:
+        date:
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: text,datetime=2006-01-02
+        flow:
+          type: string
+          nullable: true
+          enum:
+            - none
+            - spotting
+            - light
+            - medium
+            - heavy
+            - null
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=none spotting light medium heavy
+        mood:
+          type: string
+          nullable: true
+          enum:
+            - happy
+            - calm
+            - energetic
+            - sensitive
+            - tired
+            - anxious
+            - irritable
+            - sad
+            - null
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=happy calm energetic sensitive tired anxious irritable
+              sad
+        symptoms:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            minLength: 1
+            maxLength: 47
+          x-oapi-codegen-extra-tags:
+            binding: required,max=100,dive,min=1,max=47,text
+        note:
+          type: string
+          nullable: true
+          maxLength: 500
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,max=500,text
+    HabitPayload:
+      type: object
+      description: The record id is id.
+      required:
+        - id
+        - name
+        - emoji
+        - color
+        - reminderTime
+        - createdAt
+        - schedules
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=60,text
+        emoji:
+          type: string
+          minLength: 1
+          maxLength: 16
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=16,text
+        color:
+          type: string
+          x-binding: hexcolor
+          x-oapi-codegen-extra-tags:
+            binding: text,hexcolor
+        reminderTime:
+          type: string
+          nullable: true
+          minLength: 5
+          x-binding: datetime=15:04
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=5,text,datetime=15:04
+        createdAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            binding: required
+        schedules:
+          type: array
+          minItems: 1
+          maxItems: 1000
+          items:
+            $ref: "#/components/schemas/HabitSchedulePayload"
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=1000,dive
+    HabitSchedulePayload:
+      type: object
+      required:
+        - effectiveFrom
+        - weekdays
+        - phases
+        - steps
+        - archived
+      properties:
+        effectiveFrom:
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: text,datetime=2006-01-02
+        weekdays:
+          type: array
+          minItems: 1
+          maxItems: 7
+          items:
+            type: integer
+            minimum: 0
+            maximum: 6
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=7,dive,min=0,max=6
+        phases:
+          type: array
+          maxItems: 6
+          items:
+            type: string
+            enum:
+              - menstruation
+              - follicular
+              - fertile
+              - ovulation
+              - luteal
+              - pms
+          x-oapi-codegen-extra-tags:
+            binding: required,max=6,dive,oneof=menstruation follicular fertile ovulation
+              luteal pms
+        steps:
+          type: array
+          maxItems: 10
+          items:
+            $ref: "#/components/schemas/HabitStepPayload"
+          x-oapi-codegen-extra-tags:
+            binding: required,max=10,dive
+        archived:
+          type: boolean
+    HabitStepPayload:
+      type: object
+      required:
+        - id
+        - title
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=60,text
+    HabitCheckPayload:
+      type: object
+      description: The record id is "habitId:stepId:date".
+      required:
+        - habitId
+        - stepId
+        - date
+        - done
+      properties:
+        habitId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        stepId:
+          type: string
+          description: A step id, "habit" or "skip".
+          x-binding: uuid|eq=habit|eq=skip
+          x-oapi-codegen-extra-tags:
+            binding: text,uuid|eq=habit|eq=skip
+        date:
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: text,datetime=2006-01-02
+        done:
+          type: boolean
+    AchievementPayload:
+      type: object
+      description: The record id is code.
+      required:
+        - code
+        - earnedAt
+      properties:
+        code:
+          type: string
+          enum:
+            - first_log
+            - streak_7
+            - streak_30
+            - cycles_3
+            - checks_100
+          x-oapi-codegen-extra-tags:
+            binding: oneof=first_log streak_7 streak_30 cycles_3 checks_100
+        earnedAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            binding: required

@@ -1,0 +1,3 @@
+package main
+
+func generateMissingMedia(string) error { return nil }

@@ -1,0 +1,5 @@
+package seed
+
+import "context"
+
+func (s *Seeder) seedCircle(context.Context) error { return nil }

@@ -1,0 +1,2 @@
+-- name: GetPremiumUntil :one
+SELECT premium_until FROM users WHERE id = @id;

@@ -1,0 +1,1 @@
+DROP TABLE sync_records, sync_counters, sync_epoch;

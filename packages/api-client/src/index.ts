@@ -1,0 +1,2 @@
+export * from './generated';
+export { createClient, type Client } from './generated/client';

@@ -1,0 +1,12 @@
+export * from './calendarMarks';
+export * from './cycleLengths';
+export * from './cycleStatus';
+export * from './flowPrompt';
+export * from './lateSituation';
+export * from './normalizeCycles';
+export * from './periods';
+export * from './phases';
+export * from './predictCycle';
+export type * from './types';
+export * from './unloggedPeriods';
+export * from './validatePeriod';

@@ -1,0 +1,27 @@
+import type { LocalDate } from '../dates/localDate';
+import { continuesPeriod } from './normalizeCycles';
+import type { Period } from './types';
+
+export type PeriodError =
+  | { code: 'future_start' | 'future_end' | 'end_before_start' }
+  | { code: 'overlap'; conflictingStartDate: LocalDate };
+
+/** `otherPeriods` must not contain the period that is being edited. */
+export function validatePeriod(
+  period: Period,
+  otherPeriods: readonly Period[],
+  today: LocalDate,
+): PeriodError | null {
+  if (period.startDate > today) return { code: 'future_start' };
+  if (period.endDate !== null && period.endDate < period.startDate)
+    return { code: 'end_before_start' };
+  if (period.endDate !== null && period.endDate > today) return { code: 'future_end' };
+
+  // A period that normalization would merge is rejected, because it would not appear as saved.
+  const conflict = otherPeriods.find((other) =>
+    other.startDate <= period.startDate
+      ? continuesPeriod(other, period.startDate)
+      : continuesPeriod(period, other.startDate),
+  );
+  return conflict ? { code: 'overlap', conflictingStartDate: conflict.startDate } : null;
+}

@@ -1,0 +1,47 @@
+import * as fc from 'fast-check';
+
+import {
+  addDays,
+  countDaysBetween,
+  fromDayNumber,
+  getWeekday,
+  isLocalDate,
+  toDayNumber,
+  toInstant,
+  toLocalDate,
+} from './localDate';
+
+it('converts day numbers to dates and back', async () => {
+  const property = fc.property(fc.integer({ min: -20_000, max: 80_000 }), (dayNumber) => {
+    expect(toDayNumber(fromDayNumber(dayNumber))).toBe(dayNumber);
+  });
+
+  await fc.assert(property, { seed: 1 });
+});
+
+it('subtracts one day across the start of daylight saving time', () => {
+  expect(addDays('2026-03-30', -1)).toBe('2026-03-29');
+});
+
+it('counts the leap day', () => {
+  expect(countDaysBetween('2028-02-28', '2028-03-01')).toBe(2);
+});
+
+it('returns the local date when the UTC date differs', () => {
+  expect(toLocalDate(new Date('2026-11-09T23:30:00Z'))).toBe('2026-11-10');
+});
+
+it('interprets a time in the local zone', () => {
+  expect(toInstant('2026-03-29', '09:00').toISOString()).toBe('2026-03-29T07:00:00.000Z');
+});
+
+it('returns 1 for a Monday', () => {
+  expect(getWeekday(toDayNumber('2026-11-02'))).toBe(1);
+});
+
+it.each(['2026-02-30', '2026-13-01', '2026-1-1', 'tomorrow', ''])(
+  'rejects "%s" as a date',
+  (text) => {
+    expect(isLocalDate(text)).toBe(false);
+  },
+);

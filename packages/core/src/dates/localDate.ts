@@ -1,0 +1,51 @@
+/** A calendar date in `YYYY-MM-DD` form. Lexicographic order equals chronological order. */
+export type LocalDate = string;
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: LocalDate;
+  endDate: LocalDate;
+}
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+const EPOCH_WEEKDAY = 4;
+
+/** Returns the days since 1970-01-01. Loops over days should convert once and use integers. */
+export function toDayNumber(date: LocalDate): number {
+  // ECMAScript parses a date-only string as UTC, where every day has 24 hours.
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
+}
+
+export function fromDayNumber(dayNumber: number): LocalDate {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function isLocalDate(text: string): boolean {
+  const dayNumber = toDayNumber(text);
+  return Number.isInteger(dayNumber) && fromDayNumber(dayNumber) === text;
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return fromDayNumber(toDayNumber(date) + dayCount);
+}
+
+/** Returns a negative count when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return toDayNumber(endDate) - toDayNumber(startDate);
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(dayNumber: number): number {
+  return (((dayNumber + EPOCH_WEEKDAY) % 7) + 7) % 7;
+}
+
+/** Returns the date of `instant` in the device's time zone. */
+export function toLocalDate(instant: Date): LocalDate {
+  const utcMidnight = Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate());
+  return fromDayNumber(utcMidnight / MILLISECONDS_PER_DAY);
+}
+
+/** Returns the instant of `time` (`HH:mm`) on `date` in the device's time zone. */
+export function toInstant(date: LocalDate, time: string): Date {
+  return new Date(`${date}T${time}:00`);
+}

@@ -1,0 +1,9 @@
+/** Counts code points, as the server's limits do. `String.length` counts UTF-16 units. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Trims `text` and removes NUL, which PostgreSQL cannot store. */
+export function sanitizeText(text: string): string {
+  return text.replaceAll('\0', '').trim();
+}

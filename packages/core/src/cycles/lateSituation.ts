@@ -18,7 +18,6 @@ export interface LateSituation {
   variant: LateVariant;
   daysLate: number;
   expectedDate: LocalDate;
-  recentLengths: number[];
 }
 
 /** Reports whether the prediction is short only because longer cycles are not learned. */
@@ -55,6 +54,5 @@ export function getLateSituation(history: CycleHistory, today: LocalDate): LateS
     variant: getLateVariant(history, prediction, status.cycleDay, today),
     daysLate: status.daysLate,
     expectedDate: prediction.nextPeriodStart,
-    recentLengths: prediction.recentLengths,
   };
 }

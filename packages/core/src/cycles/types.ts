@@ -56,3 +56,5 @@ export type CycleStatus =
       prediction: Prediction;
     }
   | { kind: 'late'; cycleDay: number; daysLate: number };
+
+export type PredictedStatus = Extract<CycleStatus, { kind: 'predicted' }>;

@@ -49,3 +49,15 @@ export function toLocalDate(instant: Date): LocalDate {
 export function toInstant(date: LocalDate, time: string): Date {
   return new Date(`${date}T${time}:00`);
 }
+
+export function getMonthStart(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+/** `monthStart` must be the first day of a month. */
+export function addMonths(monthStart: LocalDate, monthCount: number): LocalDate {
+  const instant = new Date(monthStart);
+  return fromDayNumber(
+    instant.setUTCMonth(instant.getUTCMonth() + monthCount) / MILLISECONDS_PER_DAY,
+  );
+}

@@ -1,0 +1,50 @@
+import type { LocalDatabase } from './LocalDatabase';
+import {
+  RecordEditor,
+  type RecordChange,
+  type RecordKey,
+  type VersionSource,
+} from './RecordEditor';
+
+type ChangeOrigin = 'local' | 'remote';
+type ChangeListener = (keys: readonly RecordKey[], origin: ChangeOrigin) => Promise<void> | void;
+
+/** The single write path for synced records. */
+export class RecordStore {
+  private readonly listeners = new Set<ChangeListener>();
+
+  constructor(
+    readonly database: LocalDatabase,
+    private readonly versionSource: VersionSource,
+  ) {}
+
+  /** Runs `operation` in one transaction and resolves after every listener has finished. */
+  async edit(operation: (editor: RecordEditor) => Promise<unknown>): Promise<RecordChange[]> {
+    const changes = await this.database.write(async (queries) => {
+      const editor = new RecordEditor(queries, this.versionSource);
+      await operation(editor);
+      return editor.changes;
+    });
+    await this.publishChanges(changes, 'local');
+    return changes;
+  }
+
+  /** Restores the payloads that `changes` replaced, as a new edit. */
+  revertChanges(changes: readonly RecordChange[]): Promise<RecordChange[]> {
+    return this.edit(async (editor) => {
+      for (const { entity, id, previousPayload } of [...changes].reverse()) {
+        await editor.writePayloads(entity, new Map([[id, previousPayload]]));
+      }
+    });
+  }
+
+  subscribe(listener: ChangeListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  async publishChanges(keys: readonly RecordKey[], origin: ChangeOrigin): Promise<void> {
+    if (keys.length === 0) return;
+    await Promise.all([...this.listeners].map(async (listener) => listener(keys, origin)));
+  }
+}

@@ -1,0 +1,6 @@
+// SKELETON
+export type DeviceLock = object;
+
+export function createDeviceLock(): DeviceLock {
+  return {};
+}

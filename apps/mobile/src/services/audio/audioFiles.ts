@@ -1,0 +1,6 @@
+// SKELETON
+export type AudioFiles = object;
+
+export function createAudioFiles(): AudioFiles {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SKELETON
+export type AppleAuth = object;
+
+export function createAppleAuth(): AppleAuth {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SKELETON
+export type FilePicker = object;
+
+export function createFilePicker(): FilePicker {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SKELETON
+export type AuthBrowser = object;
+
+export function createAuthBrowser(): AuthBrowser {
+  return {};
+}

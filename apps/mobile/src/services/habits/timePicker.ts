@@ -1,0 +1,6 @@
+// SKELETON
+export type TimePicker = object;
+
+export function createTimePicker(): TimePicker {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SKELETON
+export type LinkSharer = object;
+
+export function createLinkSharer(): LinkSharer {
+  return {};
+}

@@ -13,7 +13,14 @@ linters:
           deny:
             - { pkg: tidelle/backend/dev, desc: production code must not import stand-ins }
         services:
-          files: ['**/internal/**', '!$test', '!**/internal/httpapi/**', '!**/internal/app/**', '!**/internal/apitest/**']
+          files:
+            [
+              '**/internal/**',
+              '!$test',
+              '!**/internal/httpapi/**',
+              '!**/internal/app/**',
+              '!**/internal/apitest/**',
+            ]
           deny:
             - { pkg: github.com/gin-gonic/gin, desc: services are independent of HTTP }
             - { pkg: tidelle/backend/internal/httpapi, desc: services are independent of HTTP }

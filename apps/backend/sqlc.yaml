@@ -13,6 +13,14 @@ sql:
         omit_unused_structs: true
         overrides:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
-          - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
+          - {
+              db_type: uuid,
+              nullable: true,
+              go_type: { import: github.com/google/uuid, type: UUID, pointer: true },
+            }
           - { db_type: timestamptz, go_type: time.Time }
-          - { db_type: timestamptz, nullable: true, go_type: { import: time, type: Time, pointer: true } }
+          - {
+              db_type: timestamptz,
+              nullable: true,
+              go_type: { import: time, type: Time, pointer: true },
+            }

@@ -3,7 +3,21 @@ components:
     ProfilePayload:
       type: object
       description: The record id is "profile".
-      required: [timeZone, typicalCycleLength, pausedSince, pauseReason, pastPauses, disclaimerVersion, disclaimerAcceptedAt, weekStart, hideFertileDays, lateNoticeEnabled, periodReminderDays, notificationDetailsEnabled]
+      required:
+        [
+          timeZone,
+          typicalCycleLength,
+          pausedSince,
+          pauseReason,
+          pastPauses,
+          disclaimerVersion,
+          disclaimerAcceptedAt,
+          weekStart,
+          hideFertileDays,
+          lateNoticeEnabled,
+          periodReminderDays,
+          notificationDetailsEnabled,
+        ]
       properties:
         timeZone: { type: string, minLength: 1, maxLength: 64 }
         typicalCycleLength: { type: integer, nullable: true, minimum: 18, maximum: 90 }
@@ -12,10 +26,12 @@ components:
           type: string
           nullable: true
           enum: [pregnancy, breastfeeding, contraception, other, null]
-        pastPauses: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/DateRange' } }
+        pastPauses:
+          { type: array, maxItems: 500, items: { $ref: '#/components/schemas/DateRange' } }
         disclaimerVersion: { type: integer, minimum: 0, maximum: 10000 }
         disclaimerAcceptedAt: { type: string, format: date-time, nullable: true }
-        weekStart: { type: integer, nullable: true, minimum: 0, maximum: 6, description: 0 is Sunday. }
+        weekStart:
+          { type: integer, nullable: true, minimum: 0, maximum: 6, description: 0 is Sunday. }
         hideFertileDays: { type: boolean }
         lateNoticeEnabled: { type: boolean }
         periodReminderDays: { type: integer, nullable: true, minimum: 1, maximum: 5 }
@@ -35,7 +51,11 @@ components:
         startDate: { $ref: '#/components/schemas/LocalDate' }
         endDate: { nullable: true, allOf: [$ref: '#/components/schemas/LocalDate'] }
         excluded: { type: boolean }
-        lengthConfirmed: { type: boolean, description: The user confirmed that no period is missing from this cycle. }
+        lengthConfirmed:
+          {
+            type: boolean,
+            description: The user confirmed that no period is missing from this cycle.,
+          }
         loggedOn: { $ref: '#/components/schemas/LocalDate' }
     DayEntryPayload:
       type: object
@@ -48,7 +68,8 @@ components:
           type: string
           nullable: true
           enum: [happy, calm, energetic, sensitive, tired, anxious, irritable, sad, null]
-        symptoms: { type: array, maxItems: 100, items: { type: string, minLength: 1, maxLength: 47 } }
+        symptoms:
+          { type: array, maxItems: 100, items: { type: string, minLength: 1, maxLength: 47 } }
         note: { type: string, nullable: true, maxLength: 500 }
     HabitPayload:
       type: object
@@ -61,18 +82,31 @@ components:
         color: { type: string, x-binding: hexcolor }
         reminderTime: { type: string, nullable: true, minLength: 5, x-binding: 'datetime=15:04' }
         createdAt: { type: string, format: date-time }
-        schedules: { type: array, minItems: 1, maxItems: 1000, items: { $ref: '#/components/schemas/HabitSchedulePayload' } }
+        schedules:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 1000,
+            items: { $ref: '#/components/schemas/HabitSchedulePayload' },
+          }
     HabitSchedulePayload:
       type: object
       required: [effectiveFrom, weekdays, phases, steps, archived]
       properties:
         effectiveFrom: { $ref: '#/components/schemas/LocalDate' }
-        weekdays: { type: array, minItems: 1, maxItems: 7, items: { type: integer, minimum: 0, maximum: 6 } }
+        weekdays:
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 7,
+            items: { type: integer, minimum: 0, maximum: 6 },
+          }
         phases:
           type: array
           maxItems: 6
           items: { type: string, enum: [menstruation, follicular, fertile, ovulation, luteal, pms] }
-        steps: { type: array, maxItems: 10, items: { $ref: '#/components/schemas/HabitStepPayload' } }
+        steps:
+          { type: array, maxItems: 10, items: { $ref: '#/components/schemas/HabitStepPayload' } }
         archived: { type: boolean }
     HabitStepPayload:
       type: object
@@ -86,7 +120,12 @@ components:
       required: [habitId, stepId, date, done]
       properties:
         habitId: { type: string, format: uuid }
-        stepId: { type: string, description: 'A step id, "habit" or "skip".', x-binding: uuid|eq=habit|eq=skip }
+        stepId:
+          {
+            type: string,
+            description: 'A step id, "habit" or "skip".',
+            x-binding: uuid|eq=habit|eq=skip,
+          }
         date: { $ref: '#/components/schemas/LocalDate' }
         done: { type: boolean }
     AchievementPayload:

@@ -1,0 +1,4 @@
+// SKELETON
+export class FakeBilling {
+  constructor(readonly apiUrl: string) {}
+}

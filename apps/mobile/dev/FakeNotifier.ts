@@ -1,0 +1,6 @@
+// SKELETON
+import type { Clock } from '../src/services/time/clock';
+
+export class FakeNotifier {
+  constructor(readonly clock: Clock) {}
+}

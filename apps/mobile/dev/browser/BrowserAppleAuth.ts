@@ -1,0 +1,4 @@
+// SKELETON
+export class BrowserAppleAuth {
+  constructor(readonly apiUrl: string) {}
+}

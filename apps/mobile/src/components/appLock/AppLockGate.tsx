@@ -1,0 +1,6 @@
+// SKELETON
+import type { ReactNode } from 'react';
+
+export function AppLockGate({ children }: { children: ReactNode }) {
+  return children;
+}

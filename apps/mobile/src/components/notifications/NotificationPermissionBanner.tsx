@@ -1,0 +1,4 @@
+// SKELETON
+export function NotificationPermissionBanner(_props: { purpose: 'cycle' | 'habits' }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SKELETON
+export function DisplayNameForm(_props: { onSaved: () => void }) {
+  return null;
+}

@@ -1,0 +1,24 @@
+import { useQuery, useSuspenseQuery } from '@tanstack/react-query';
+
+import type { LocalValue } from '../database/localValues';
+import { toLocalValueQuery, toQueryOptions, type LocalQuery } from '../runtime/localQuery';
+import { useRuntime } from '../runtime/RuntimeContext';
+
+export function useLocalQuery<Data>(
+  localQuery: LocalQuery<Data>,
+  options?: { enabled?: boolean; gcTime?: number },
+) {
+  return useQuery({ ...toQueryOptions(useRuntime().database, localQuery), ...options });
+}
+
+export function useLocalValue<Value>(localValue: LocalValue<Value>) {
+  return useLocalQuery(toLocalValueQuery(localValue));
+}
+
+/** Use it only for queries of `prefetchStartupQueries`: any other suspends the whole app. */
+export function useStartupData<Data>(localQuery: LocalQuery<Data>): Data {
+  return useSuspenseQuery({
+    ...toQueryOptions(useRuntime().database, localQuery),
+    gcTime: Infinity,
+  }).data;
+}

@@ -1,0 +1,27 @@
+export const calendar = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  backToToday: 'Back to today',
+  legend: {
+    period: 'Period',
+    predicted: 'Predicted',
+    fertile: 'Fertile',
+    ovulation: 'Ovulation',
+    late: 'Late',
+  },
+  marks: {
+    period: 'period',
+    predicted: 'predicted period',
+    fertile: 'estimated fertile day',
+    ovulation: 'estimated ovulation',
+    late: 'late',
+  },
+  estimates: 'Fertile days and ovulation are estimates.',
+  selectedDay: '{{date}}, selected',
+  isToday: 'today',
+  hasEntry: 'has a log',
+  futureDay: '{{description}}. You can log it when the day comes.',
+  today: 'Today',
+  todayWithCycleDay: 'Today · cycle day {{day}}',
+  nothingLogged: 'Nothing logged yet. Tap to add how you feel.',
+} as const;

@@ -1,0 +1,16 @@
+// SKELETON
+import { InsightsScreen } from '../../screens/insights/InsightsScreen';
+import { DoctorReportScreen } from '../../screens/insights/DoctorReportScreen';
+import { RootStack } from '../RootStack';
+
+export type InsightParamList = {
+  Insights: undefined;
+  DoctorReport: undefined;
+};
+
+export const insightRoutes = (
+  <>
+    <RootStack.Screen name="Insights" component={InsightsScreen} />
+    <RootStack.Screen name="DoctorReport" component={DoctorReportScreen} />
+  </>
+);

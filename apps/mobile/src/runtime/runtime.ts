@@ -1,0 +1,60 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Client } from '@tidelle/api-client';
+import { randomUUID } from 'expo-crypto';
+import type { StoreApi } from 'zustand';
+
+import { LocalDatabase } from '../database/LocalDatabase';
+import { RecordStore } from '../database/RecordStore';
+import { createApiClient } from '../services/api/apiClient';
+import type { AppServices } from '../services/appServices';
+import { SessionManager } from '../services/auth/SessionManager';
+import { SyncScheduler } from '../services/sync/SyncScheduler';
+import { createDateStore, type DateState } from '../store/dateStore';
+import { createQueryClient, invalidateRecordQueries } from './queryClient';
+
+/** The platform services and the long-lived objects that are built on them. */
+export interface Runtime extends AppServices {
+  api: Client;
+  database: LocalDatabase;
+  dateStore: StoreApi<DateState>;
+  queryClient: QueryClient;
+  records: RecordStore;
+  session: SessionManager;
+  sync: SyncScheduler;
+}
+
+/** Opens local storage and restores the session. It makes no network request. */
+export async function createRuntime(services: AppServices): Promise<Runtime> {
+  const { clock } = services;
+  const queryClient = createQueryClient();
+  const database = new LocalDatabase(services.databaseFile);
+  const records = new RecordStore(database, {
+    getNow: () => clock.getNow(),
+    createMutationId: randomUUID,
+  });
+  const session = new SessionManager(database, services.secureStorage);
+  const api = createApiClient(services.apiUrl, session);
+  const sync = new SyncScheduler(api, records, clock);
+
+  records.subscribe((keys) => invalidateRecordQueries(queryClient, keys));
+  session.store.subscribe(({ token }) => {
+    if (token === null) sync.stop();
+  });
+  session.addEraseHandler(() => {
+    sync.resetState();
+    void queryClient.resetQueries();
+  });
+
+  await session.restoreSession();
+  await sync.loadState();
+  return {
+    ...services,
+    api,
+    database,
+    dateStore: createDateStore(clock),
+    queryClient,
+    records,
+    session,
+    sync,
+  };
+}

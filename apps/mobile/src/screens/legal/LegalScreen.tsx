@@ -1,0 +1,4 @@
+// SKELETON
+export function LegalScreen() {
+  return null;
+}

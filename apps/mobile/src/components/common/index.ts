@@ -23,6 +23,7 @@ export * from './ScreenHeader';
 export * from './SectionHeader';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './StatCard';
 export * from './StateView';
 export * from './Stepper';
 export * from './SwitchRow';

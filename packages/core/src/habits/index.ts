@@ -1,1 +1,3 @@
-export {};
+export * from './phaseTimeline';
+export * from './schedule';
+export type * from './types';

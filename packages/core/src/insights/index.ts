@@ -1,1 +1,5 @@
-export {};
+export * from './chartScale';
+export * from './cyclePatterns';
+export * from './cycleStatistics';
+export * from './cycleSummaries';
+export * from './doctorReport';

@@ -5,12 +5,7 @@ import { useIsOnline } from '../useIsOnline';
 import { useSyncStatus } from '../useSyncStatus';
 
 export type SyncSummaryState =
-  | 'signedOut'
-  | 'rejected'
-  | 'offline'
-  | 'failed'
-  | 'pending'
-  | 'synced';
+  'signedOut' | 'rejected' | 'offline' | 'failed' | 'pending' | 'synced';
 
 /** Reduces the sync status to the one state that matters most to the user. */
 export function useSyncSummary() {

@@ -124,9 +124,23 @@ paths:
           description: PostgreSQL is reachable.
         default:
           $ref: "#/components/responses/Failure"
+  /tracks:
+    get:
+      operationId: listTracks
+      responses:
+        "200":
+          description: Every track in display order, premium ones included.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TrackList"
+        default:
+          $ref: "#/components/responses/Failure"
   /tracks/{id}/file:
     get:
       operationId: getTrackFile
+      description: "Supports Range, If-Range and If-None-Match. Error codes:
+        track_not_found, premium_required."
       tags:
         - raw
       parameters:
@@ -136,6 +150,24 @@ paths:
           schema:
             type: string
       responses:
+        "200":
+          description: The whole file.
+          content:
+            audio/*:
+              schema:
+                type: string
+                format: binary
+        "206":
+          description: The requested byte range.
+          content:
+            audio/*:
+              schema:
+                type: string
+                format: binary
+        "304":
+          description: If-None-Match contains the current ETag.
+        "416":
+          description: The requested range is outside the file.
         default:
           $ref: "#/components/responses/Failure"
   /v/{token}:
@@ -304,6 +336,87 @@ components:
       description: A calendar date without a time zone.
       x-go-type: string
       x-binding: datetime=2006-01-02
+    TrackKind:
+      type: string
+      enum:
+        - sound
+        - frequency
+    TrackCategory:
+      type: string
+      enum:
+        - relax
+        - sleep
+        - focus
+        - rest
+    Track:
+      type: object
+      required:
+        - id
+        - title
+        - description
+        - kind
+        - category
+        - artwork
+        - durationSec
+        - premium
+        - binaural
+        - fileName
+        - sizeBytes
+      properties:
+        id:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        title:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        description:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        kind:
+          allOf:
+            - $ref: "#/components/schemas/TrackKind"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=sound frequency
+        category:
+          allOf:
+            - $ref: "#/components/schemas/TrackCategory"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=relax sleep focus rest
+        artwork:
+          type: string
+          description: Names an illustration in the app.
+          x-oapi-codegen-extra-tags:
+            binding: text
+        durationSec:
+          type: integer
+          description: The file loops for this long.
+        premium:
+          type: boolean
+        binaural:
+          type: boolean
+          description: Each ear receives a different frequency.
+        fileName:
+          type: string
+          description: A name for a local copy. It changes with the audio.
+          x-oapi-codegen-extra-tags:
+            binding: text
+        sizeBytes:
+          type: integer
+          format: int64
+    TrackList:
+      type: object
+      required:
+        - tracks
+      properties:
+        tracks:
+          type: array
+          items:
+            $ref: "#/components/schemas/Track"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
     SyncEntity:
       type: string
       enum:

@@ -1,1 +1,2 @@
-export {};
+export * from './breathing';
+export * from './playback';

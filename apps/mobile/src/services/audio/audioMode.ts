@@ -1,0 +1,19 @@
+import { setAudioModeAsync } from 'expo-audio';
+
+/** Lock-screen controls, which keep Android playing in the background, require `doNotMix`. */
+export function setTrackAudioMode(): Promise<void> {
+  return setAudioModeAsync({
+    interruptionMode: 'doNotMix',
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+  });
+}
+
+/** Breathing cues play over another app's music instead of stopping it. */
+export function setCueAudioMode(): Promise<void> {
+  return setAudioModeAsync({
+    interruptionMode: 'mixWithOthers',
+    playsInSilentMode: true,
+    shouldPlayInBackground: false,
+  });
+}

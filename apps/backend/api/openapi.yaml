@@ -97,13 +97,268 @@ paths:
       responses:
         default:
           $ref: "#/components/responses/Failure"
+  /support:
+    get:
+      operationId: getSupportContact
+      security: []
+      responses:
+        "200":
+          description: The operator's contact address.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SupportContact"
+        default:
+          $ref: "#/components/responses/Failure"
+  /circle/membership:
+    get:
+      operationId: getCircleMembership
+      responses:
+        "200":
+          description: The caller's rules acceptance and suspension.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CircleMembership"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: acceptCircleRules
+      responses:
+        "204":
+          description: The community rules are accepted.
+        default:
+          $ref: "#/components/responses/Failure"
+  /blocks:
+    get:
+      operationId: listBlocks
+      responses:
+        "200":
+          description: The caller's blocks, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BlockList"
+        default:
+          $ref: "#/components/responses/Failure"
+  /blocks/{id}:
+    delete:
+      operationId: deleteBlock
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The caller has no block with this id any longer.
+        default:
+          $ref: "#/components/responses/Failure"
   /ws:
     get:
       operationId: openFeedSocket
+      description: A WebSocket. The client sends one FeedSubscription and then
+        receives FeedEvent messages, starting with `subscribed`. A rejected
+        subscription closes the socket with the error code as its reason.
       tags:
         - raw
       security: []
       responses:
+        "101":
+          description: The connection is upgraded.
+        default:
+          $ref: "#/components/responses/Failure"
+  /moderation/posts:
+    get:
+      operationId: listReportedPosts
+      description: "Error codes: moderator_required."
+      parameters:
+        - name: removed
+          in: query
+          description: Lists the posts that moderators hid instead of the queue.
+          schema:
+            type: boolean
+      responses:
+        "200":
+          description: Up to 100 posts. The queue has hidden posts first, then the oldest.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReportedPostList"
+        default:
+          $ref: "#/components/responses/Failure"
+  /moderation/posts/{id}/actions:
+    post:
+      operationId: moderatePost
+      description: "Error codes: moderator_required, post_not_found."
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ModerationRequest"
+      responses:
+        "204":
+          description: The action is applied and logged.
+        default:
+          $ref: "#/components/responses/Failure"
+  /groups/{slug}/posts:
+    get:
+      operationId: listGroupPosts
+      description: "Error codes: rules_not_accepted, group_not_found."
+      parameters:
+        - name: slug
+          in: path
+          required: true
+          schema:
+            $ref: "#/components/schemas/GroupSlug"
+        - name: cursor
+          in: query
+          schema:
+            type: integer
+            format: int64
+      responses:
+        "200":
+          description: Top-level posts, newest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PostPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /posts:
+    post:
+      operationId: createPost
+      description: "Error codes: rules_not_accepted, premium_required,
+        circle_suspended, display_name_required, post_empty, post_blocked_term,
+        post_not_found, invalid_parent, rate_limited."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NewPost"
+      responses:
+        "201":
+          description: The new post, or the stored post for a repeated idempotencyKey.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Post"
+        default:
+          $ref: "#/components/responses/Failure"
+  /posts/{id}:
+    parameters:
+      - name: id
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      operationId: getPost
+      description: "Error codes: rules_not_accepted, post_not_found."
+      responses:
+        "200":
+          description: A post or reply that the caller can read.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Post"
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: deletePost
+      description: "Error codes: post_not_found."
+      responses:
+        "204":
+          description: The body and author of the caller's post are erased.
+        default:
+          $ref: "#/components/responses/Failure"
+  /posts/{id}/replies:
+    get:
+      operationId: listReplies
+      description: "Error codes: rules_not_accepted, post_not_found."
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+        - name: cursor
+          in: query
+          schema:
+            type: integer
+            format: int64
+      responses:
+        "200":
+          description: Replies, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PostPage"
+        default:
+          $ref: "#/components/responses/Failure"
+  /posts/{id}/report:
+    post:
+      operationId: reportPost
+      description: "Error codes: rules_not_accepted, post_not_found, own_post,
+        rate_limited."
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PostReport"
+      responses:
+        "204":
+          description: The report is stored. A repeated report changes nothing.
+        default:
+          $ref: "#/components/responses/Failure"
+  /posts/{id}/block:
+    post:
+      operationId: blockPostAuthor
+      description: "Error codes: rules_not_accepted, post_not_found, own_post."
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The author's posts with the same anonymity are blocked.
+        default:
+          $ref: "#/components/responses/Failure"
+  /account/posts:
+    get:
+      operationId: listOwnPosts
+      responses:
+        "200":
+          description: Every post and reply of the caller, hidden ones included, oldest
+            first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/OwnPostList"
         default:
           $ref: "#/components/responses/Failure"
   /health/live:
@@ -311,6 +566,358 @@ components:
           maxLength: 30
           x-oapi-codegen-extra-tags:
             binding: min=1,max=30,text
+    GroupSlug:
+      type: string
+      enum:
+        - relationships
+        - pms_sos
+        - mental_health
+        - ttc
+        - motherhood
+        - venting
+    SupportContact:
+      type: object
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+    CircleMembership:
+      type: object
+      required:
+        - rulesAccepted
+        - suspendedUntil
+      properties:
+        rulesAccepted:
+          type: boolean
+        suspendedUntil:
+          type: string
+          format: date-time
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,required
+    Block:
+      type: object
+      required:
+        - id
+        - authorName
+        - group
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        authorName:
+          type: string
+          nullable: true
+          description: Null when the block was made from an anonymous post.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text
+        group:
+          allOf:
+            - $ref: "#/components/schemas/GroupSlug"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=relationships pms_sos mental_health ttc motherhood venting
+        createdAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            binding: required
+    BlockList:
+      type: object
+      required:
+        - blocks
+      properties:
+        blocks:
+          type: array
+          items:
+            $ref: "#/components/schemas/Block"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
+    FeedSubscription:
+      type: object
+      required:
+        - token
+        - group
+      properties:
+        token:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        group:
+          allOf:
+            - $ref: "#/components/schemas/GroupSlug"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=relationships pms_sos mental_health ttc motherhood venting
+    FeedEvent:
+      type: object
+      required:
+        - type
+        - group
+      properties:
+        type:
+          type: string
+          enum:
+            - subscribed
+            - post.created
+            - post.hidden
+          x-oapi-codegen-extra-tags:
+            binding: oneof=subscribed post.created post.hidden
+        group:
+          allOf:
+            - $ref: "#/components/schemas/GroupSlug"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=relationships pms_sos mental_health ttc motherhood venting
+        postId:
+          type: string
+          format: uuid
+          description: Absent from `subscribed`.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,required
+    ModerationAction:
+      type: string
+      description: "`suspend` hides the post and stops its author from posting for 30 days."
+      enum:
+        - hide
+        - restore
+        - suspend
+    ModerationRequest:
+      type: object
+      required:
+        - action
+      properties:
+        action:
+          allOf:
+            - $ref: "#/components/schemas/ModerationAction"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=hide restore suspend
+    ReportedPost:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - group
+        - body
+        - isReply
+        - isHidden
+        - reasons
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        group:
+          allOf:
+            - $ref: "#/components/schemas/GroupSlug"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=relationships pms_sos mental_health ttc motherhood venting
+        body:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        isReply:
+          type: boolean
+        isHidden:
+          type: boolean
+        reasons:
+          type: array
+          description: One element per report.
+          items:
+            $ref: "#/components/schemas/ReportReason"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive,oneof=harassment self_harm misinformation privacy spam
+              other
+        createdAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            binding: required
+    ReportedPostList:
+      type: object
+      required:
+        - posts
+      properties:
+        posts:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReportedPost"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
+    Post:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - group
+        - parentId
+        - authorName
+        - body
+        - isMine
+        - isDeleted
+        - replyCount
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        group:
+          allOf:
+            - $ref: "#/components/schemas/GroupSlug"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=relationships pms_sos mental_health ttc motherhood venting
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,required
+        authorName:
+          type: string
+          nullable: true
+          description: Null when anonymous or deleted.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text
+        body:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        isMine:
+          type: boolean
+        isDeleted:
+          type: boolean
+          description: A placeholder with an empty body.
+        replyCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            binding: required
+    PostPage:
+      type: object
+      required:
+        - posts
+        - nextCursor
+      properties:
+        posts:
+          type: array
+          items:
+            $ref: "#/components/schemas/Post"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
+        nextCursor:
+          type: integer
+          format: int64
+          nullable: true
+    NewPost:
+      type: object
+      required:
+        - group
+        - body
+        - isAnonymous
+        - idempotencyKey
+      properties:
+        group:
+          allOf:
+            - $ref: "#/components/schemas/GroupSlug"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=relationships pms_sos mental_health ttc motherhood venting
+        parentId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,required
+        body:
+          type: string
+          minLength: 1
+          maxLength: 2000
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=2000,text
+        isAnonymous:
+          type: boolean
+        idempotencyKey:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+    ReportReason:
+      type: string
+      enum:
+        - harassment
+        - self_harm
+        - misinformation
+        - privacy
+        - spam
+        - other
+    PostReport:
+      type: object
+      required:
+        - reason
+      properties:
+        reason:
+          allOf:
+            - $ref: "#/components/schemas/ReportReason"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=harassment self_harm misinformation privacy spam other
+    OwnPost:
+      type: object
+      required:
+        - id
+        - group
+        - parentId
+        - body
+        - isAnonymous
+        - isHidden
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        group:
+          allOf:
+            - $ref: "#/components/schemas/GroupSlug"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=relationships pms_sos mental_health ttc motherhood venting
+        parentId:
+          type: string
+          format: uuid
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,required
+        body:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        isAnonymous:
+          type: boolean
+        isHidden:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            binding: required
+    OwnPostList:
+      type: object
+      required:
+        - posts
+      properties:
+        posts:
+          type: array
+          items:
+            $ref: "#/components/schemas/OwnPost"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
     ErrorBody:
       type: object
       required:

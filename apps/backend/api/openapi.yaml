@@ -88,6 +88,70 @@ paths:
                 $ref: "#/components/schemas/Account"
         default:
           $ref: "#/components/responses/Failure"
+    delete:
+      operationId: deleteAccount
+      description: Every token of the account then receives status 401 with code
+        account_deleted.
+      responses:
+        "204":
+          description: The account and all of its data are deleted.
+        default:
+          $ref: "#/components/responses/Failure"
+  /account/email:
+    put:
+      operationId: addAccountEmail
+      description: "Adds an address to an account without one. The code comes from
+        requestEmailCode. Error codes: invalid_email, code_incorrect,
+        code_expired, rate_limited, email_in_use, email_already_set."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/EmailCredentials"
+      responses:
+        "200":
+          description: The updated account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Account"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/apple/nonce:
+    post:
+      operationId: createAppleNonce
+      description: "Error codes: apple_unavailable, rate_limited."
+      security: []
+      responses:
+        "200":
+          description: A nonce that is valid for one sign-in within 10 minutes.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AppleNonce"
+        default:
+          $ref: "#/components/responses/Failure"
+  /auth/apple:
+    post:
+      operationId: signInWithApple
+      description: "Error codes: apple_credentials_invalid, apple_unavailable."
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AppleCredentials"
+      responses:
+        "200":
+          description: A new session. The first sign-in creates the account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          $ref: "#/components/responses/Failure"
   /calendar/callback:
     get:
       operationId: handleCalendarCallback
@@ -566,6 +630,40 @@ components:
           maxLength: 30
           x-oapi-codegen-extra-tags:
             binding: min=1,max=30,text
+    AppleNonce:
+      type: object
+      required:
+        - nonce
+      properties:
+        nonce:
+          type: string
+          description: Passed to Apple unchanged.
+          x-oapi-codegen-extra-tags:
+            binding: text
+    AppleCredentials:
+      type: object
+      required:
+        - identityToken
+        - authorizationCode
+      properties:
+        identityToken:
+          type: string
+          minLength: 1
+          maxLength: 8192
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=8192,text
+        authorizationCode:
+          type: string
+          minLength: 1
+          maxLength: 1024
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=1024,text
+        givenName:
+          type: string
+          description: Becomes the display name if it is a valid one and the account has
+            none.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text
     GroupSlug:
       type: string
       enum:

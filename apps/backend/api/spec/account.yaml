@@ -66,6 +66,31 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/Account' }
         default: { $ref: '#/components/responses/Failure' }
+    delete:
+      operationId: deleteAccount
+      description: Every token of the account then receives status 401 with code account_deleted.
+      responses:
+        '204': { description: The account and all of its data are deleted. }
+        default: { $ref: '#/components/responses/Failure' }
+  /account/email:
+    put:
+      operationId: addAccountEmail
+      description: >-
+        Adds an address to an account without one. The code comes from requestEmailCode. Error
+        codes: invalid_email, code_incorrect, code_expired, rate_limited, email_in_use,
+        email_already_set.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EmailCredentials' }
+      responses:
+        '200':
+          description: The updated account.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Account' }
+        default: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
     EmailCodeRequest:

@@ -6,6 +6,7 @@ import (
 	"slices"
 	"strings"
 	"unicode"
+	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"golang.org/x/text/unicode/norm"
@@ -14,8 +15,10 @@ import (
 	"tidelle/backend/internal/postgres/db"
 )
 
+const maxDisplayNameLength = 30
+
 var (
-	errDisplayNameInvalid  = apperror.New(apperror.Invalid, "display_name_invalid", "displayName must contain a letter")
+	errDisplayNameInvalid  = apperror.New(apperror.Invalid, "display_name_invalid", "displayName must contain a letter and at most 30 code points")
 	errDisplayNameReserved = apperror.New(apperror.Invalid, "display_name_reserved", "displayName is reserved")
 
 	reservedNames = []string{"anonymous", "admin", "administrator", "mod", "moderator", "staff", "support"}
@@ -59,7 +62,7 @@ func normalizeDisplayName(displayName string) (string, error) {
 		}
 		return unicode.ToLower(character)
 	}, norm.NFKD.String(displayName))
-	if letters == "" {
+	if letters == "" || utf8.RuneCountInString(displayName) > maxDisplayNameLength {
 		return "", errDisplayNameInvalid
 	}
 	if slices.Contains(reservedNames, letters) || strings.Contains(letters, "tidelle") {

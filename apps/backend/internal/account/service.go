@@ -23,6 +23,7 @@ type Mailer interface {
 
 // Service implements the account operations.
 type Service struct {
+	pool    *pgxpool.Pool
 	queries *db.Queries
 	now     clock.Clock
 	keyring *secrets.Keyring
@@ -34,6 +35,7 @@ type Service struct {
 // NewService returns a Service.
 func NewService(pool *pgxpool.Pool, now clock.Clock, keyring *secrets.Keyring, mailer Mailer, apple *appleid.Client) *Service {
 	return &Service{
+		pool:    pool,
 		queries: db.New(pool),
 		now:     now,
 		keyring: keyring,
@@ -45,12 +47,17 @@ func NewService(pool *pgxpool.Pool, now clock.Clock, keyring *secrets.Keyring, m
 
 // Jobs returns the service's background work.
 func (s *Service) Jobs() []jobs.Job {
-	return []jobs.Job{{Name: "delete_expired_credentials", Interval: time.Hour, Run: s.deleteExpiredCredentials}}
+	return []jobs.Job{
+		{Name: "delete_expired_credentials", Interval: time.Hour, Run: s.deleteExpiredCredentials},
+		{Name: "revoke_apple_tokens", Interval: time.Minute, Run: s.revokeAppleTokens},
+	}
 }
 
 func (s *Service) deleteExpiredCredentials(ctx context.Context) error {
 	return errors.Join(
 		s.queries.DeleteExpiredEmailCodes(ctx, s.now()),
+		s.queries.DeleteExpiredAppleNonces(ctx, s.now()),
+		s.queries.DeleteExpiredAppleRevocations(ctx, s.now()),
 		s.queries.DeleteIdleSessions(ctx, s.now().Add(-sessionIdleTimeout)),
 		s.limiter.DeleteExpired(ctx),
 	)

@@ -20,7 +20,10 @@ const (
 	sessionRefreshInterval = time.Hour
 )
 
-var errUnauthenticated = apperror.New(apperror.Unauthenticated, "unauthenticated", "bearer token is missing, invalid or revoked")
+var (
+	errUnauthenticated = apperror.New(apperror.Unauthenticated, "unauthenticated", "bearer token is missing, invalid or revoked")
+	errAccountDeleted  = apperror.New(apperror.Unauthenticated, "account_deleted", "bearer token belongs to a deleted account")
+)
 
 // Session is the result of a sign-in.
 type Session struct {
@@ -63,7 +66,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	}
 	session, err := s.queries.GetSession(ctx, claims.SessionID)
 	if errors.Is(err, pgx.ErrNoRows) {
-		return Principal{}, errUnauthenticated
+		return Principal{}, s.classifyMissingSession(ctx, claims.UserID)
 	}
 	if err != nil {
 		return Principal{}, fmt.Errorf("get session: %w", err)
@@ -79,6 +82,17 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 		}
 	}
 	return claims.Principal, nil
+}
+
+func (s *Service) classifyMissingSession(ctx context.Context, userID uuid.UUID) error {
+	isDeleted, err := s.queries.HasUserTombstone(ctx, userID)
+	if err != nil {
+		return fmt.Errorf("read tombstone of user_id %s: %w", userID, err)
+	}
+	if isDeleted {
+		return errAccountDeleted
+	}
+	return errUnauthenticated
 }
 
 // RevokeSession invalidates the token of sessionID.

@@ -21,6 +21,23 @@ func (s *Server) SignInWithEmail(ctx context.Context, request oapi.SignInWithEma
 	return oapi.SignInWithEmail200JSONResponse{Token: session.Token, Account: toAPIAccount(session.Account)}, nil
 }
 
+func (s *Server) CreateAppleNonce(ctx context.Context, _ oapi.CreateAppleNonceRequestObject) (oapi.CreateAppleNonceResponseObject, error) {
+	ctx, caller := unwrapContext(ctx)
+	nonce, err := s.Accounts.CreateAppleNonce(ctx, caller.IP)
+	return oapi.CreateAppleNonce200JSONResponse{Nonce: nonce}, err
+}
+
+func (s *Server) SignInWithApple(ctx context.Context, request oapi.SignInWithAppleRequestObject) (oapi.SignInWithAppleResponseObject, error) {
+	ctx, _ = unwrapContext(ctx)
+	session, err := s.Accounts.SignInWithApple(ctx, account.AppleCredentials{
+		IdentityToken: request.Body.IdentityToken, AuthorizationCode: request.Body.AuthorizationCode, GivenName: request.Body.GivenName,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return oapi.SignInWithApple200JSONResponse{Token: session.Token, Account: toAPIAccount(session.Account)}, nil
+}
+
 func (s *Server) RevokeSession(ctx context.Context, _ oapi.RevokeSessionRequestObject) (oapi.RevokeSessionResponseObject, error) {
 	ctx, caller := unwrapContext(ctx)
 	return oapi.RevokeSession204Response{}, s.Accounts.RevokeSession(ctx, caller.SessionID)
@@ -47,6 +64,20 @@ func (s *Server) UpdateAccount(ctx context.Context, request oapi.UpdateAccountRe
 		return nil, err
 	}
 	return oapi.UpdateAccount200JSONResponse(toAPIAccount(userAccount)), nil
+}
+
+func (s *Server) AddAccountEmail(ctx context.Context, request oapi.AddAccountEmailRequestObject) (oapi.AddAccountEmailResponseObject, error) {
+	ctx, caller := unwrapContext(ctx)
+	userAccount, err := s.Accounts.AddEmail(ctx, caller.UserID, request.Body.Email, request.Body.Code, caller.IP)
+	if err != nil {
+		return nil, err
+	}
+	return oapi.AddAccountEmail200JSONResponse(toAPIAccount(userAccount)), nil
+}
+
+func (s *Server) DeleteAccount(ctx context.Context, _ oapi.DeleteAccountRequestObject) (oapi.DeleteAccountResponseObject, error) {
+	ctx, caller := unwrapContext(ctx)
+	return oapi.DeleteAccount204Response{}, s.Accounts.DeleteAccount(ctx, caller.UserID)
 }
 
 func toAPIAccount(source account.Account) oapi.Account {

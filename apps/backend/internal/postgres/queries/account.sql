@@ -25,6 +25,9 @@ SELECT * FROM users WHERE id = @id;
 -- name: UpdateDisplayName :one
 UPDATE users SET display_name = @display_name WHERE id = @id RETURNING *;
 
+-- name: AddUserEmail :one
+UPDATE users SET email = @email WHERE id = @id AND (email IS NULL OR email = @email) RETURNING *;
+
 -- name: SetModeratorRole :execrows
 UPDATE users SET is_moderator = @is_moderator WHERE email = lower(@email);
 

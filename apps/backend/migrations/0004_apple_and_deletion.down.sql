@@ -1,0 +1,1 @@
+DROP TABLE deleted_users, apple_revocations, apple_identities, apple_nonces;

@@ -33,7 +33,7 @@ export function createBrowserServices(apiUrl: string): Partial<AppServices> {
     filePicker: new BrowserFilePicker(),
     fileSharer: new BrowserFileSharer(),
     linkSharer: new BrowserLinkSharer(),
-    notifier: new FakeNotifier(clock),
+    notifier: new FakeNotifier(clock, localStorage),
     secureStorage: AsyncStorage,
     timePicker: new BrowserTimePicker(),
   };

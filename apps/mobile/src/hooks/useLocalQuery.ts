@@ -1,7 +1,12 @@
-import { useQuery, useSuspenseQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useSuspenseQuery } from '@tanstack/react-query';
 
 import type { LocalValue } from '../database/localValues';
-import { toLocalValueQuery, toQueryOptions, type LocalQuery } from '../runtime/localQuery';
+import {
+  saveLocalValue,
+  toLocalValueQuery,
+  toQueryOptions,
+  type LocalQuery,
+} from '../runtime/localQuery';
 import { useRuntime } from '../runtime/RuntimeContext';
 
 export function useLocalQuery<Data>(
@@ -13,6 +18,11 @@ export function useLocalQuery<Data>(
 
 export function useLocalValue<Value>(localValue: LocalValue<Value>) {
   return useLocalQuery(toLocalValueQuery(localValue));
+}
+
+export function useSaveLocalValue<Value>(localValue: LocalValue<Value>) {
+  const runtime = useRuntime();
+  return useMutation({ mutationFn: (value: Value) => saveLocalValue(runtime, localValue, value) });
 }
 
 /** Use it only for queries of `prefetchStartupQueries`: any other suspends the whole app. */

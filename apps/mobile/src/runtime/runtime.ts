@@ -8,6 +8,7 @@ import { RecordStore } from '../database/RecordStore';
 import { createApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/appServices';
 import { SessionManager } from '../services/auth/SessionManager';
+import { NotificationReconciler } from '../services/notifications/NotificationReconciler';
 import { SyncScheduler } from '../services/sync/SyncScheduler';
 import { createDateStore, type DateState } from '../store/dateStore';
 import { createQueryClient, invalidateRecordQueries } from './queryClient';
@@ -18,6 +19,7 @@ export interface Runtime extends AppServices {
   database: LocalDatabase;
   dateStore: StoreApi<DateState>;
   queryClient: QueryClient;
+  reconciler: NotificationReconciler;
   records: RecordStore;
   session: SessionManager;
   sync: SyncScheduler;
@@ -35,6 +37,7 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
   const session = new SessionManager(database, services.secureStorage);
   const api = createApiClient(services.apiUrl, session);
   const sync = new SyncScheduler(api, records, clock);
+  const reconciler = new NotificationReconciler({ ...services, database });
 
   records.subscribe((keys) => invalidateRecordQueries(queryClient, keys));
   session.store.subscribe(({ token }) => {
@@ -44,6 +47,7 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
     sync.resetState();
     void queryClient.resetQueries();
   });
+  session.addEraseHandler(() => reconciler.removeAllNotifications());
 
   await session.restoreSession();
   await sync.loadState();
@@ -53,6 +57,7 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
     database,
     dateStore: createDateStore(clock),
     queryClient,
+    reconciler,
     records,
     session,
     sync,

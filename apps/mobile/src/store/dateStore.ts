@@ -11,5 +11,11 @@ export interface DateState {
 
 export function createDateStore(clock: Clock) {
   const readClock = () => ({ today: toLocalDate(clock.getNow()), timeZone: clock.getTimeZone() });
-  return createStore<DateState>((set) => ({ ...readClock(), refreshDate: () => set(readClock()) }));
+  return createStore<DateState>((set, get) => ({
+    ...readClock(),
+    refreshDate() {
+      const { today, timeZone } = readClock();
+      if (today !== get().today || timeZone !== get().timeZone) set({ today, timeZone });
+    },
+  }));
 }

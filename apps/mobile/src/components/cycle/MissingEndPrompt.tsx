@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import {
   addDays,
   calculatePeriodLength,
@@ -11,11 +10,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocalValue } from '../../database/localValues';
 import { useMeasuredCycles } from '../../hooks/cycle/useCycleHistory';
-import { useLocalValue } from '../../hooks/useLocalQuery';
+import { useLocalValue, useSaveLocalValue } from '../../hooks/useLocalQuery';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatters';
-import { saveLocalValue } from '../../runtime/localQuery';
-import { useRuntime } from '../../runtime/RuntimeContext';
 import { Banner, Button } from '../common';
 import { PeriodDateSheet } from './PeriodDateSheet';
 
@@ -26,13 +23,10 @@ const DISMISSED_START_DATE: LocalValue<LocalDate | null> = {
 
 export function MissingEndPrompt() {
   const { t } = useTranslation();
-  const runtime = useRuntime();
   const today = useToday();
   const cycles = useMeasuredCycles();
   const dismissal = useLocalValue(DISMISSED_START_DATE);
-  const dismissPrompt = useMutation({
-    mutationFn: (startDate: LocalDate) => saveLocalValue(runtime, DISMISSED_START_DATE, startDate),
-  });
+  const dismissPrompt = useSaveLocalValue(DISMISSED_START_DATE);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const cycle = cycles.at(-1);
   if (

@@ -24,7 +24,7 @@ export function useSavePeriod() {
     const isConfirmed = await requestConfirmation({
       title: t('pause.resumeOffer.title'),
       message: t('pause.resumeOffer.message'),
-      confirmLabel: t('pause.resume'),
+      confirmLabel: t('pause.resumeOffer.confirm'),
       cancelLabel: t('pause.resumeOffer.cancel'),
     });
     if (isConfirmed) resumeMutation.mutate(startDate);

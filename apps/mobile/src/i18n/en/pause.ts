@@ -18,6 +18,7 @@ export const pause = {
   resumeOffer: {
     title: 'Resume predictions?',
     message: 'You logged a period, so Tidelle can start predicting again.',
+    confirm: 'Resume',
     cancel: 'Stay paused',
   },
   outdated: {

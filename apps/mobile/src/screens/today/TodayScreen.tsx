@@ -20,7 +20,7 @@ import { PredictedOverview } from '../../components/cycle/PredictedOverview';
 import { UnloggedPeriodPrompt } from '../../components/cycle/UnloggedPeriodPrompt';
 import { TodayEvents } from '../../components/googleCalendar/TodayEvents';
 import { TodayHabits } from '../../components/habits/TodayHabits';
-import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner';
+import { CycleNotificationPrompt } from '../../components/notifications/CycleNotificationPrompt';
 import { RejectedChangesBanner } from '../../components/settings/RejectedChangesBanner';
 import type { Tone } from '../../constants/theme';
 import { useSession } from '../../hooks/auth/useSession';
@@ -45,6 +45,15 @@ export function TodayScreen() {
   const name = useSession().account?.displayName;
   const isLogPrimary = status.kind === 'predicted' || status.kind === 'paused';
 
+  const logButton = (
+    <Button
+      grow
+      variant={isLogPrimary ? 'primary' : 'secondary'}
+      icon="add"
+      label={t('today.log')}
+      onPress={() => navigation.navigate('DayLog', { date: today })}
+    />
+  );
   const header = (
     <TabHeader
       overline={formatDate(today, 'weekdayDayMonth')}
@@ -80,26 +89,21 @@ export function TodayScreen() {
       {status.kind === 'predicted' && <PredictedOverview status={status} />}
       {status.kind === 'late' && <LateOverview cycleDay={status.cycleDay} />}
       {status.kind === 'paused' && <PausedOverview />}
-      <Row gap="md" wrap>
-        <Button
-          grow
-          variant={isLogPrimary ? 'primary' : 'secondary'}
-          icon="add"
-          label={t('today.log')}
-          onPress={() => navigation.navigate('DayLog', { date: today })}
-        />
-        {status.kind !== 'late' && (
+      {status.kind !== 'late' && (
+        <Row gap="md" wrap>
+          {logButton}
           <PeriodButton grow variant={isLogPrimary ? 'secondary' : 'primary'} />
-        )}
-      </Row>
+        </Row>
+      )}
       <Disclaimer />
+      {status.kind === 'late' && <Row>{logButton}</Row>}
       <SessionExpiredBanner />
       <RejectedChangesBanner />
       {status.kind === 'predicted' && <MissingEndPrompt />}
       {status.kind !== 'paused' && <UnloggedPeriodPrompt />}
       <TodayHabits />
       <TodayEvents />
-      <NotificationPermissionBanner purpose="cycle" />
+      {'cycleDay' in status && <CycleNotificationPrompt />}
     </Screen>
   );
 }

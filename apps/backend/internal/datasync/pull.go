@@ -32,7 +32,7 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, cursor string) (Pa
 	if err != nil {
 		return Page{}, fmt.Errorf("get sync epoch: %w", err)
 	}
-	revision, err := parseCursor(cursor, epoch)
+	revision, err := ParseCursor(cursor, epoch)
 	if err != nil {
 		return Page{}, err
 	}
@@ -53,7 +53,8 @@ func (s *Service) Pull(ctx context.Context, userID uuid.UUID, cursor string) (Pa
 	return page, nil
 }
 
-func parseCursor(cursor string, currentEpoch uuid.UUID) (int64, error) {
+// ParseCursor returns the revision in cursor, which must belong to currentEpoch.
+func ParseCursor(cursor string, currentEpoch uuid.UUID) (int64, error) {
 	if cursor == "" {
 		return 0, nil
 	}

@@ -34,6 +34,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Touchable
               key={route.key}
               role="tab"
+              aria-label={t(`common.tabs.${name}`)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={styles.tab}

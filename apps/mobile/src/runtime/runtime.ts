@@ -7,6 +7,9 @@ import { LocalDatabase } from '../database/LocalDatabase';
 import { RecordStore } from '../database/RecordStore';
 import { createApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/appServices';
+import { AppLock } from '../services/appLock/AppLock';
+import { DownloadManager } from '../services/audio/DownloadManager';
+import { TrackPlayer } from '../services/audio/TrackPlayer';
 import { SessionManager } from '../services/auth/SessionManager';
 import { NotificationReconciler } from '../services/notifications/NotificationReconciler';
 import { SyncScheduler } from '../services/sync/SyncScheduler';
@@ -16,8 +19,11 @@ import { createQueryClient, invalidateRecordQueries } from './queryClient';
 /** The platform services and the long-lived objects that are built on them. */
 export interface Runtime extends AppServices {
   api: Client;
+  appLock: AppLock;
   database: LocalDatabase;
   dateStore: StoreApi<DateState>;
+  downloads: DownloadManager;
+  player: TrackPlayer;
   queryClient: QueryClient;
   reconciler: NotificationReconciler;
   records: RecordStore;
@@ -37,6 +43,9 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
   const session = new SessionManager(database, services.secureStorage);
   const api = createApiClient(services.apiUrl, session);
   const sync = new SyncScheduler(api, records, clock);
+  const appLock = new AppLock(database, clock);
+  const downloads = new DownloadManager(api, services.audioFiles, database, session);
+  const player = new TrackPlayer(downloads);
   const reconciler = new NotificationReconciler({ ...services, database });
 
   records.subscribe((keys) => invalidateRecordQueries(queryClient, keys));
@@ -45,17 +54,22 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
   });
   session.addEraseHandler(() => {
     sync.resetState();
+    appLock.resetState();
     void queryClient.resetQueries();
   });
   session.addEraseHandler(() => reconciler.removeAllNotifications());
 
   await session.restoreSession();
   await sync.loadState();
+  await appLock.loadState();
   return {
     ...services,
     api,
+    appLock,
     database,
     dateStore: createDateStore(clock),
+    downloads,
+    player,
     queryClient,
     reconciler,
     records,

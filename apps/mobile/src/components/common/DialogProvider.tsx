@@ -1,47 +1,34 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, ScrollView } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { RADIUS, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { DialogContext, type DialogRequest } from '../../hooks/useDialog';
-import { createStyles } from '../../hooks/useTheme';
 import { Button } from './Button';
-import { Card } from './Card';
 import { Column } from './Layout';
+import { ModalCard } from './ModalCard';
 import { Text } from './Text';
 
 function Dialog({ title, message, labels, isDestructive, onClose }: DialogRequest) {
-  const styles = useStyles();
   const primaryVariant = isDestructive ? 'danger' : 'primary';
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onClose(-1)}
-    >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>
-        <Card style={styles.card}>
-          <Text role="heading" variant="subtitle" align="center">
-            {title}
-          </Text>
-          <Text color="textMuted" align="center">
-            {message}
-          </Text>
-          <Column gap="sm" style={styles.actions}>
-            {labels.map((label, index) => (
-              <Button
-                key={label}
-                label={label}
-                variant={index === 0 ? primaryVariant : 'secondary'}
-                onPress={() => onClose(index)}
-              />
-            ))}
-          </Column>
-        </Card>
-      </ScrollView>
-    </Modal>
+    <ModalCard label={title} onClose={() => onClose(-1)}>
+      <Text role="heading" variant="subtitle" align="center">
+        {title}
+      </Text>
+      <Text color="textMuted" align="center">
+        {message}
+      </Text>
+      <Column gap="sm" style={{ marginTop: SPACING.sm }}>
+        {labels.map((label, index) => (
+          <Button
+            key={label}
+            label={label}
+            variant={index === 0 ? primaryVariant : 'secondary'}
+            onPress={() => onClose(index)}
+          />
+        ))}
+      </Column>
+    </ModalCard>
   );
 }
 
@@ -65,10 +52,3 @@ export function DialogProvider({ children }: { children: ReactNode }) {
     </DialogContext>
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  scrim: { backgroundColor: colors.scrim },
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xl },
-  card: { width: '100%', maxWidth: 380, padding: SPACING.xl, borderRadius: RADIUS.sheet },
-  actions: { marginTop: SPACING.sm },
-}));

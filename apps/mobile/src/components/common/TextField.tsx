@@ -1,8 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { countCodePoints } from '@tidelle/core';
-import { useState, type ComponentType } from 'react';
+import { useState, type ComponentType, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { RADIUS, SPACING, TYPOGRAPHY } from '../../constants/theme';
@@ -12,6 +12,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  ref?: Ref<TextInputInstance>;
   label: string;
   labelVariant?: 'label' | 'heading';
   value: string;

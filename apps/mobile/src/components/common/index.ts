@@ -15,6 +15,7 @@ export * from './Layout';
 export * from './ListGroup';
 export * from './ListRow';
 export * from './Logo';
+export * from './ModalCard';
 export * from './OptionTile';
 export * from './ProgressBar';
 export * from './QueryView';

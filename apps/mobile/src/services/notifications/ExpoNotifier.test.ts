@@ -13,6 +13,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: jest.fn(async () => ({ granted: true })),
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 beforeEach(() => jest.clearAllMocks());
@@ -48,12 +49,10 @@ it.each([
 ])(
   'maps a missing permission with canAskAgain %s to %s',
   async (canAskAgain, expectedPermission) => {
-    jest
-      .mocked(Notifications.getPermissionsAsync)
-      .mockResolvedValueOnce({
-        granted: false,
-        canAskAgain,
-      } as Notifications.NotificationPermissionsStatus);
+    jest.mocked(Notifications.getPermissionsAsync).mockResolvedValueOnce({
+      granted: false,
+      canAskAgain,
+    } as Notifications.NotificationPermissionsStatus);
 
     expect(await new ExpoNotifier().permission('check')).toBe(expectedPermission);
   },

@@ -504,6 +504,39 @@ paths:
       responses:
         default:
           $ref: "#/components/responses/Failure"
+  /subscription:
+    get:
+      operationId: getSubscription
+      description: "Error codes: store_unavailable."
+      responses:
+        "200":
+          description: The subscription of the signed-in account.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Subscription"
+        default:
+          $ref: "#/components/responses/Failure"
+  /subscription/receipts:
+    post:
+      operationId: submitReceipt
+      description: "Idempotent. Error codes: receipt_invalid, receipt_already_claimed,
+        store_unavailable, rate_limited."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReceiptSubmission"
+      responses:
+        "200":
+          description: The subscription after the verified purchase is stored.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Subscription"
+        default:
+          $ref: "#/components/responses/Failure"
   /sync/push:
     post:
       operationId: pushRecords
@@ -1122,6 +1155,52 @@ components:
             $ref: "#/components/schemas/Track"
           x-oapi-codegen-extra-tags:
             binding: required,dive
+    ReceiptSubmission:
+      type: object
+      required:
+        - receipt
+      properties:
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 16384
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=16384,text
+    PlanId:
+      type: string
+      enum:
+        - monthly
+        - yearly
+    SubscriptionStatus:
+      type: string
+      enum:
+        - free
+        - active
+        - canceled
+        - grace_period
+        - expired
+        - refunded
+    Subscription:
+      type: object
+      description: planId and premiumUntil are absent only with status free.
+      required:
+        - status
+      properties:
+        status:
+          allOf:
+            - $ref: "#/components/schemas/SubscriptionStatus"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=free active canceled grace_period expired refunded
+        planId:
+          allOf:
+            - $ref: "#/components/schemas/PlanId"
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=monthly yearly
+        premiumUntil:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,required
     SyncEntity:
       type: string
       enum:

@@ -2,10 +2,23 @@ package seed
 
 import (
 	"context"
+
 	"github.com/google/uuid"
+
+	"tidelle/backend/dev/fakestore"
+	"tidelle/backend/internal/subscription"
 )
 
+// grantPremium purchases the yearly plan with the store account whose id is userID.
 func (s *Seeder) grantPremium(ctx context.Context, userID uuid.UUID) error {
-	_, err := s.Pool.Exec(ctx, "UPDATE users SET premium_until = $2 WHERE id = $1", userID, s.Server.Now().AddDate(1, 0, 0))
+	store, err := fakestore.Open(ctx, s.Pool, s.Server.Now)
+	if err != nil {
+		return err
+	}
+	receipt, err := store.PurchasePlan(ctx, userID.String(), subscription.PlanYearly)
+	if err != nil {
+		return err
+	}
+	_, err = s.Server.Subscriptions.SubmitReceipt(ctx, userID, receipt)
 	return err
 }

@@ -2,29 +2,37 @@
 package subscription
 
 import (
+	"time"
+
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tidelle/backend/internal/clock"
 	"tidelle/backend/internal/jobs"
 	"tidelle/backend/internal/postgres/db"
+	"tidelle/backend/internal/ratelimit"
 )
-
-// PurchaseVerifier checks a receipt with the store that issued it.
-type PurchaseVerifier interface{}
-
-// RejectingVerifier rejects every receipt.
-type RejectingVerifier struct{}
 
 // Service implements the subscription operations.
 type Service struct {
-	queries *db.Queries
-	now     clock.Clock
+	pool     *pgxpool.Pool
+	queries  *db.Queries
+	now      clock.Clock
+	limiter  *ratelimit.Limiter
+	verifier PurchaseVerifier
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, now clock.Clock, _ PurchaseVerifier) *Service {
-	return &Service{queries: db.New(pool), now: now}
+func NewService(pool *pgxpool.Pool, now clock.Clock, verifier PurchaseVerifier) *Service {
+	return &Service{
+		pool:     pool,
+		queries:  db.New(pool),
+		now:      now,
+		limiter:  ratelimit.NewLimiter(pool, now),
+		verifier: verifier,
+	}
 }
 
 // Jobs returns the service's background work.
-func (s *Service) Jobs() []jobs.Job { return nil }
+func (s *Service) Jobs() []jobs.Job {
+	return []jobs.Job{{Name: "refresh_purchases", Interval: time.Minute, Run: s.refreshDuePurchases}}
+}

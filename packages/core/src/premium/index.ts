@@ -1,1 +1,3 @@
-export {};
+export * from './entitlements';
+export * from './plans';
+export * from './subscription';

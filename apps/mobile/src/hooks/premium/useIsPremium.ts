@@ -1,4 +1,7 @@
-// SKELETON
+import { hasPremiumAccess } from '@tidelle/core';
+
+import { useSubscription } from './useSubscription';
+
 export function useIsPremium(): boolean {
-  return true;
+  return hasPremiumAccess(useSubscription()?.status ?? 'free');
 }

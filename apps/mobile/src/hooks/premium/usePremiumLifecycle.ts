@@ -1,2 +1,34 @@
-// SKELETON
-export function usePremiumLifecycle(): void {}
+import { useQuery } from '@tanstack/react-query';
+import { isRenewalDue } from '@tidelle/core';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { createRefreshQuery, FREE_SUBSCRIPTION } from '../../services/billing/subscriptionCache';
+import { useSession } from '../auth/useSession';
+import { useSubscription } from './useSubscription';
+import { useSubscriptionRefresh } from './useSubscriptionRefresh';
+
+const POLL_INTERVAL_MS = 90_000;
+
+/** Keeps the cached subscription current, and polls while a purchase or a renewal is unresolved. */
+export function usePremiumLifecycle(): void {
+  const runtime = useRuntime();
+  const hasSession = useSession().token !== null;
+  const subscription = useSubscription() ?? FREE_SUBSCRIPTION;
+  const { incompletePurchase, error, refetch } = useSubscriptionRefresh();
+  const isDue = useStore(runtime.dateStore, () =>
+    isRenewalDue(subscription, runtime.clock.getNow()),
+  );
+  const isUnresolved = isDue || incompletePurchase !== undefined || error !== null;
+
+  useQuery({
+    ...createRefreshQuery(runtime),
+    enabled: hasSession,
+    refetchInterval: isUnresolved && POLL_INTERVAL_MS,
+  });
+
+  useEffect(() => {
+    if (hasSession && isDue) void refetch({ cancelRefetch: false });
+  }, [hasSession, isDue, refetch]);
+}

@@ -1,1 +1,4 @@
-export const legal = {} as const;
+export const legal = {
+  termsLink: 'Terms',
+  privacyLink: 'Privacy',
+} as const;

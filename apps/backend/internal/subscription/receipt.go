@@ -1,0 +1,71 @@
+package subscription
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"tidelle/backend/internal/apperror"
+	"tidelle/backend/internal/postgres"
+	"tidelle/backend/internal/postgres/db"
+	"tidelle/backend/internal/ratelimit"
+)
+
+var errReceiptAlreadyClaimed = apperror.New(apperror.Conflict, "receipt_already_claimed", "purchase belongs to another account")
+
+// Each submission costs one request of the store's API quota.
+var receiptLimit = ratelimit.Limit{Name: "receipt_per_user", MaxCount: 60, Window: time.Hour}
+
+// SubmitReceipt verifies receipt, assigns its purchase to userID and returns the resulting subscription.
+func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt string) (Subscription, error) {
+	if err := s.limiter.Consume(ctx, receiptLimit, userID.String()); err != nil {
+		return Subscription{}, err
+	}
+	verifiedAt := s.now()
+	purchase, err := s.verifier.VerifyReceipt(ctx, receipt)
+	if errors.Is(err, ErrReceiptInvalid) {
+		return Subscription{}, err
+	}
+	if err != nil {
+		return Subscription{}, fmt.Errorf("verify receipt of user_id %s: %w: %w", userID, errStoreUnavailable, err)
+	}
+	if err := s.savePurchase(ctx, userID, purchase, verifiedAt); err != nil {
+		return Subscription{}, err
+	}
+	return s.GetSubscription(ctx, userID)
+}
+
+// savePurchase stores purchase and derives users.premium_until. verifiedAt is the start of the
+// store request; a delayed response does not overwrite the response to a later request.
+func (s *Service) savePurchase(ctx context.Context, userID uuid.UUID, purchase Purchase, verifiedAt time.Time) error {
+	return postgres.RunInTransaction(ctx, s.pool, func(queries *db.Queries) error {
+		// The lock makes the derivation include a concurrently saved purchase of the same user.
+		if err := queries.LockPremiumUntil(ctx, userID); err != nil {
+			return fmt.Errorf("lock user_id %s: %w", userID, err)
+		}
+		premiumUntil := purchase.getPremiumUntil()
+		err := queries.UpsertPurchase(ctx, db.UpsertPurchaseParams{
+			OriginalTransactionID: purchase.OriginalTransactionID,
+			UserID:                userID,
+			PlanID:                string(purchase.PlanID),
+			Status:                string(purchase.getStatus(verifiedAt)),
+			PremiumUntil:          premiumUntil,
+			VerifiedAt:            verifiedAt,
+			NextRefreshAt:         calculateNextRefresh(premiumUntil, verifiedAt),
+		})
+		if err != nil {
+			return fmt.Errorf("upsert purchase of user_id %s: %w", userID, err)
+		}
+		ownerID, err := queries.GetPurchaseOwner(ctx, purchase.OriginalTransactionID)
+		if err != nil {
+			return fmt.Errorf("get owner of purchase submitted by user_id %s: %w", userID, err)
+		}
+		if ownerID != userID {
+			return errReceiptAlreadyClaimed
+		}
+		return queries.DerivePremiumUntil(ctx, userID)
+	})
+}

@@ -1,0 +1,89 @@
+import { queryOptions } from '@tanstack/react-query';
+import { getSubscription, submitReceipt } from '@tidelle/api-client';
+import type { Subscription } from '@tidelle/core';
+
+import { readLocalValue, type LocalValue } from '../../database/localValues';
+import { saveLocalValue } from '../../runtime/localQuery';
+import type { Runtime } from '../../runtime/runtime';
+import { getApiError } from '../api/apiError';
+import { EMPTY_BILLING_STATUS } from './billing';
+
+export const FREE_SUBSCRIPTION: Subscription = { status: 'free' };
+
+/** The server's last response, or `null` before the first one. */
+export const CACHED_SUBSCRIPTION: LocalValue<Subscription | null> = {
+  key: 'subscription',
+  defaultValue: null,
+};
+
+/** A paid receipt that the server has neither accepted nor rejected. */
+export const UNCONFIRMED_RECEIPT: LocalValue<string | null> = {
+  key: 'unconfirmedReceipt',
+  defaultValue: null,
+};
+
+type ReceiptResult =
+  | { kind: 'accepted'; subscription: Subscription }
+  | { kind: 'receipt_invalid' | 'receipt_already_claimed' | 'unconfirmed' };
+
+export async function sendReceipt({ api }: Runtime, receipt: string): Promise<ReceiptResult> {
+  try {
+    const { data } = await submitReceipt({ client: api, body: { receipt } });
+    return { kind: 'accepted', subscription: data };
+  } catch (error) {
+    const { code } = getApiError(error);
+    const isRejected = code === 'receipt_invalid' || code === 'receipt_already_claimed';
+    return { kind: isRejected ? code : 'unconfirmed' };
+  }
+}
+
+export async function saveReceiptResult(runtime: Runtime, result: ReceiptResult): Promise<void> {
+  if (result.kind === 'accepted')
+    await saveLocalValue(runtime, CACHED_SUBSCRIPTION, result.subscription);
+  if (result.kind !== 'unconfirmed') await saveLocalValue(runtime, UNCONFIRMED_RECEIPT, null);
+}
+
+/** Submitting the device's receipt also makes the server read the store's current state. */
+async function refreshSubscription(
+  runtime: Runtime,
+  storeReceipt: string | null,
+  signal: AbortSignal,
+) {
+  const { api, database } = runtime;
+  const receipt =
+    (await database.read((queries) => readLocalValue(queries, UNCONFIRMED_RECEIPT))) ??
+    storeReceipt;
+  if (receipt !== null) {
+    const result = await sendReceipt(runtime, receipt);
+    if (signal.aborted) return;
+    await saveReceiptResult(runtime, result);
+    if (result.kind === 'accepted') return;
+  }
+  const { data } = await getSubscription({ client: api, signal });
+  await saveLocalValue(runtime, CACHED_SUBSCRIPTION, data);
+}
+
+/** The query that updates `CACHED_SUBSCRIPTION`. */
+export function createRefreshQuery(runtime: Runtime) {
+  return queryOptions({
+    queryKey: ['subscriptionRefresh'],
+    async queryFn({ signal }) {
+      // A store failure must not hide a subscription that the server has.
+      const { receipt, hasPendingPurchase } = await runtime.billing
+        .status()
+        .catch(() => EMPTY_BILLING_STATUS);
+      await refreshSubscription(runtime, receipt, signal);
+      return { hasPendingPurchase };
+    },
+  });
+}
+
+/** Requests the subscription only when none is cached. A failed request counts as free. */
+export async function loadSubscription(runtime: Runtime): Promise<Subscription> {
+  const readCache = () =>
+    runtime.database.read((queries) => readLocalValue(queries, CACHED_SUBSCRIPTION));
+  const cachedSubscription = await readCache();
+  if (cachedSubscription) return cachedSubscription;
+  await runtime.queryClient.query(createRefreshQuery(runtime)).catch(() => undefined);
+  return (await readCache()) ?? FREE_SUBSCRIPTION;
+}

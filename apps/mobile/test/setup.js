@@ -16,6 +16,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB' }],
   getCalendars: () => [{ timeZone: 'Europe/Berlin', firstWeekday: 2, uses24hourClock: true }],
 }));
+require('@shopify/flash-list/jestSetup');
 
 const {
   configureReanimatedLogger,

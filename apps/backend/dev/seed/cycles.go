@@ -57,8 +57,8 @@ func buildProfileRecord(now time.Time) datasync.Record {
 	})
 }
 
-// buildCycleRecords returns cycles with day entries, and the number of days since the first start.
-func buildCycleRecords(today time.Time, cycleCount, cycleDay int) (records []datasync.Record, dayCount int) {
+// buildCycleRecords returns cycles with day entries, and their start offsets from today, newest first.
+func buildCycleRecords(today time.Time, cycleCount, cycleDay int) (records []datasync.Record, startOffsets []int) {
 	startOffset := 1 - cycleDay
 	for cycleIndex := range cycleCount {
 		startDate := formatDate(today, startOffset)
@@ -79,8 +79,8 @@ func buildCycleRecords(today time.Time, cycleCount, cycleDay int) (records []dat
 			}
 			records = append(records, newRecord(oapi.SyncEntityDayEntry, entry.Date, entry))
 		}
-		dayCount = -startOffset
+		startOffsets = append(startOffsets, startOffset)
 		startOffset -= cycleLengths[cycleIndex%len(cycleLengths)]
 	}
-	return records, dayCount
+	return records, startOffsets
 }

@@ -7,4 +7,4 @@ import (
 )
 
 // buildHabitRecords returns habitCount habits with checks over the dayCount days before today.
-func buildHabitRecords(today time.Time, habitCount, dayCount int) []datasync.Record { return nil }
+func buildHabitRecords(today time.Time, habitCount int, startOffsets []int) []datasync.Record { return nil }

@@ -79,8 +79,8 @@ func (s *Seeder) ensureUser(ctx context.Context, spec AccountSpec) (db.User, err
 	if spec.CycleCount == 0 {
 		return user, nil
 	}
-	cycleRecords, dayCount := buildCycleRecords(now, spec.CycleCount, spec.CycleDay)
-	records := slices.Concat(cycleRecords, buildHabitRecords(now, spec.HabitCount, dayCount))
+	cycleRecords, startOffsets := buildCycleRecords(now, spec.CycleCount, spec.CycleDay)
+	records := slices.Concat(cycleRecords, buildHabitRecords(now, spec.HabitCount, startOffsets))
 	_, err = s.Server.Sync.Push(ctx, user.ID, append(records, buildProfileRecord(now)))
 	return user, err
 }

@@ -26,6 +26,12 @@ export const errors = {
     calendar_scope_missing:
       'Tidelle needs permission to see your events. Connect again and tick the calendar box.',
     google_unreachable: 'Google isn’t answering right now. Please try again in a moment.',
+    rules_not_accepted: 'Please agree to the community rules on the Circle tab first.',
+    post_not_found: 'That post is no longer here.',
+    post_blocked_term: 'This includes a word or phrase that isn’t allowed in the Circle. Please reword it.',
+    display_name_required: 'Choose a name in Settings, or post anonymously.',
+    circle_suspended: 'A moderator has paused your posting for now.',
+    moderator_required: 'This is for Tidelle’s moderators only.',
     premium_required: 'This is part of Tidelle Premium.',
     unauthenticated: 'Please sign in again from the Today tab.',
   },

@@ -152,13 +152,88 @@ paths:
                 $ref: "#/components/schemas/Session"
         default:
           $ref: "#/components/responses/Failure"
+  /calendar:
+    get:
+      operationId: getCalendarOverview
+      description: "Error codes: invalid_date, invalid_time_zone."
+      parameters:
+        - name: date
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/LocalDate"
+        - name: timeZone
+          in: query
+          required: true
+          schema:
+            type: string
+      responses:
+        "200":
+          description: The connection status and the events from date on.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CalendarOverview"
+        default:
+          $ref: "#/components/responses/Failure"
+  /calendar/authorization:
+    post:
+      operationId: startCalendarAuthorization
+      description: "Error codes: calendar_unavailable."
+      responses:
+        "200":
+          description: The addresses for the system browser.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CalendarAuthorization"
+        default:
+          $ref: "#/components/responses/Failure"
   /calendar/callback:
     get:
       operationId: handleCalendarCallback
       tags:
         - raw
       security: []
+      parameters:
+        - name: state
+          in: query
+          schema:
+            type: string
+        - name: code
+          in: query
+          schema:
+            type: string
+        - name: error
+          in: query
+          schema:
+            type: string
       responses:
+        "302":
+          description: Forwards the parameters to the app. It stores nothing.
+        default:
+          $ref: "#/components/responses/Failure"
+  /calendar/connection:
+    post:
+      operationId: connectCalendar
+      description: "Error codes: calendar_authorization_invalid,
+        calendar_scope_missing, google_unreachable."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CalendarAuthorizationResult"
+      responses:
+        "204":
+          description: The calendar is connected.
+        default:
+          $ref: "#/components/responses/Failure"
+    delete:
+      operationId: disconnectCalendar
+      responses:
+        "204":
+          description: The events are erased and the grant is revoked or queued for it.
         default:
           $ref: "#/components/responses/Failure"
   /support:
@@ -489,6 +564,68 @@ paths:
           description: The requested range is outside the file.
         default:
           $ref: "#/components/responses/Failure"
+  /shares:
+    get:
+      operationId: listShares
+      responses:
+        "200":
+          description: The user's links, oldest first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShareList"
+        default:
+          $ref: "#/components/responses/Failure"
+    post:
+      operationId: createShare
+      description: "Error codes: premium_required, share_label_blank,
+        share_limit_reached, invalid_cursor, sync_epoch_changed."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShareCreation"
+      responses:
+        "201":
+          description: The new link. No later response contains its URL.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CreatedShare"
+        default:
+          $ref: "#/components/responses/Failure"
+  /shares/{id}:
+    delete:
+      operationId: revokeShare
+      parameters:
+        - name: id
+          in: path
+          required: true
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "204":
+          description: The user no longer has a link with this id.
+        default:
+          $ref: "#/components/responses/Failure"
+  /share-snapshot:
+    put:
+      operationId: saveShareSnapshot
+      description: "Error codes: invalid_cursor, sync_epoch_changed."
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShareSnapshot"
+      responses:
+        "204":
+          description: Stored, unless the user has no link or the stored snapshot has a
+            later cursor.
+        default:
+          $ref: "#/components/responses/Failure"
   /v/{token}:
     get:
       operationId: getViewerPage
@@ -502,6 +639,24 @@ paths:
           schema:
             type: string
       responses:
+        "200":
+          description: The viewer page.
+          content:
+            text/html:
+              schema:
+                type: string
+        "410":
+          description: The token is unknown, revoked or paused.
+          content:
+            text/html:
+              schema:
+                type: string
+        "500":
+          description: An error page.
+          content:
+            text/html:
+              schema:
+                type: string
         default:
           $ref: "#/components/responses/Failure"
   /subscription:
@@ -695,6 +850,130 @@ components:
           type: string
           description: Becomes the display name if it is a valid one and the account has
             none.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text
+    CalendarAuthorization:
+      type: object
+      required:
+        - url
+        - returnUrl
+      properties:
+        url:
+          type: string
+          description: Google's consent page.
+          x-oapi-codegen-extra-tags:
+            binding: text
+        returnUrl:
+          type: string
+          description: The app URL at which the browser session ends.
+          x-oapi-codegen-extra-tags:
+            binding: text
+    CalendarAuthorizationResult:
+      type: object
+      required:
+        - state
+        - code
+      properties:
+        state:
+          type: string
+          minLength: 1
+          maxLength: 64
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=64,text
+        code:
+          type: string
+          minLength: 1
+          maxLength: 2048
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=2048,text
+    CalendarStatus:
+      type: string
+      description: unavailable means no Google credentials; disconnected means that
+        Google ended the grant.
+      enum:
+        - unavailable
+        - not_connected
+        - connected
+        - disconnected
+    CalendarOverview:
+      type: object
+      required:
+        - status
+        - agenda
+      properties:
+        status:
+          allOf:
+            - $ref: "#/components/schemas/CalendarStatus"
+          x-oapi-codegen-extra-tags:
+            binding: oneof=unavailable not_connected connected disconnected
+        agenda:
+          description: Null unless connected, and when Google fails while nothing is cached.
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/Agenda"
+    Agenda:
+      type: object
+      required:
+        - fetchedAt
+        - timeZone
+        - days
+      properties:
+        fetchedAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            binding: required
+        timeZone:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        days:
+          type: array
+          items:
+            $ref: "#/components/schemas/AgendaDay"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
+    AgendaDay:
+      type: object
+      required:
+        - date
+        - events
+      properties:
+        date:
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: text,datetime=2006-01-02
+        events:
+          type: array
+          items:
+            $ref: "#/components/schemas/AgendaEvent"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
+    AgendaEvent:
+      type: object
+      description: The part of an event on one day. Both times are null when it covers
+        the day.
+      required:
+        - title
+        - startTime
+        - endTime
+      properties:
+        title:
+          type: string
+          description: Empty for an untitled event.
+          x-oapi-codegen-extra-tags:
+            binding: text
+        startTime:
+          type: string
+          nullable: true
+          description: HH:mm; null if on an earlier day.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,text
+        endTime:
+          type: string
+          nullable: true
+          description: HH:mm; null if on a later day.
           x-oapi-codegen-extra-tags:
             binding: omitnil,text
     GroupSlug:
@@ -1155,6 +1434,137 @@ components:
             $ref: "#/components/schemas/Track"
           x-oapi-codegen-extra-tags:
             binding: required,dive
+    Share:
+      type: object
+      required:
+        - id
+        - label
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        label:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+        createdAt:
+          type: string
+          format: date-time
+          x-oapi-codegen-extra-tags:
+            binding: required
+    ShareList:
+      type: object
+      required:
+        - shares
+        - revokesAt
+      properties:
+        shares:
+          type: array
+          items:
+            $ref: "#/components/schemas/Share"
+          x-oapi-codegen-extra-tags:
+            binding: required,dive
+        revokesAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set while the links are paused because premium has ended.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,required
+    ShareCreation:
+      type: object
+      required:
+        - label
+        - snapshot
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 40
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=40,text
+        snapshot:
+          $ref: "#/components/schemas/ShareSnapshot"
+    CreatedShare:
+      type: object
+      required:
+        - share
+        - url
+      properties:
+        share:
+          $ref: "#/components/schemas/Share"
+        url:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: text
+    ShareSnapshot:
+      type: object
+      required:
+        - syncCursor
+        - timeZone
+        - prediction
+      properties:
+        syncCursor:
+          type: string
+          maxLength: 64
+          description: The pull cursor of the records from which prediction was calculated.
+          x-oapi-codegen-extra-tags:
+            binding: max=64,text
+        timeZone:
+          type: string
+          maxLength: 64
+          x-binding: timezone
+          x-oapi-codegen-extra-tags:
+            binding: max=64,text,timezone
+        prediction:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/SharedPrediction"
+    SharedPrediction:
+      type: object
+      required:
+        - phaseRanges
+        - nextPeriodStart
+        - fertileWindow
+      properties:
+        phaseRanges:
+          type: array
+          maxItems: 10
+          items:
+            $ref: "#/components/schemas/SharedPhaseRange"
+          x-oapi-codegen-extra-tags:
+            binding: required,max=10,dive
+        nextPeriodStart:
+          allOf:
+            - $ref: "#/components/schemas/LocalDate"
+          x-oapi-codegen-extra-tags:
+            binding: text,datetime=2006-01-02
+        fertileWindow:
+          nullable: true
+          allOf:
+            - $ref: "#/components/schemas/DateRange"
+    SharedPhaseRange:
+      type: object
+      required:
+        - phase
+        - dates
+      properties:
+        phase:
+          type: string
+          enum:
+            - menstruation
+            - follicular
+            - fertile
+            - ovulation
+            - luteal
+            - pms
+          x-oapi-codegen-extra-tags:
+            binding: oneof=menstruation follicular fertile ovulation luteal pms
+        dates:
+          $ref: "#/components/schemas/DateRange"
     ReceiptSubmission:
       type: object
       required:

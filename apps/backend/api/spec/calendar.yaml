@@ -102,5 +102,6 @@ components:
       required: [title, startTime, endTime]
       properties:
         title: { type: string, description: Empty for an untitled event. }
-        startTime: { type: string, nullable: true, description: 'HH:mm; null if on an earlier day.' }
+        startTime:
+          { type: string, nullable: true, description: 'HH:mm; null if on an earlier day.' }
         endTime: { type: string, nullable: true, description: 'HH:mm; null if on a later day.' }

@@ -1,1 +1,3 @@
-export {};
+export * from './agenda';
+export * from './sharedPrediction';
+export * from './shareLimits';

@@ -8,10 +8,23 @@
   --tone: #5a4fe6;
   --tint: #ebe9ff;
 }
-.menstruation { --tone: #c92f5a; --tint: #ffeaf0; }
-.follicular { --tone: #2f66c4; --tint: #e6effe; }
-.fertile, .ovulation { --tone: #0a7769; --tint: #dbf5f0; }
-.pms { --tone: #9638b0; --tint: #f7e8fb; }
+.menstruation {
+  --tone: #c92f5a;
+  --tint: #ffeaf0;
+}
+.follicular {
+  --tone: #2f66c4;
+  --tint: #e6effe;
+}
+.fertile,
+.ovulation {
+  --tone: #0a7769;
+  --tint: #dbf5f0;
+}
+.pms {
+  --tone: #9638b0;
+  --tint: #f7e8fb;
+}
 
 @media (prefers-color-scheme: dark) {
   :root {
@@ -23,40 +36,116 @@
     --tone: #9c95ff;
     --tint: #2a2756;
   }
-  .menstruation { --tone: #ff86a5; --tint: #421c2e; }
-  .follicular { --tone: #86b4ff; --tint: #1b2b4d; }
-  .fertile, .ovulation { --tone: #52d6c1; --tint: #12383a; }
-  .pms { --tone: #dd9bf0; --tint: #38204a; }
+  .menstruation {
+    --tone: #ff86a5;
+    --tint: #421c2e;
+  }
+  .follicular {
+    --tone: #86b4ff;
+    --tint: #1b2b4d;
+  }
+  .fertile,
+  .ovulation {
+    --tone: #52d6c1;
+    --tint: #12383a;
+  }
+  .pms {
+    --tone: #dd9bf0;
+    --tint: #38204a;
+  }
 }
 
-* { box-sizing: border-box; margin: 0; }
+* {
+  box-sizing: border-box;
+  margin: 0;
+}
 body {
   display: flex;
   flex-direction: column;
   min-height: 100dvh;
   background: var(--background);
   color: var(--text-muted);
-  font: 500 0.9375rem/1.47 'Plus Jakarta Sans', system-ui, sans-serif;
+  font:
+    500 0.9375rem/1.47 'Plus Jakarta Sans',
+    system-ui,
+    sans-serif;
 }
 header {
   padding-top: 32px;
   background: linear-gradient(172deg, #3b32b8, #6c63ff 55%, #e9709b);
   color: #ffffff;
 }
-main { display: grid; gap: 12px; width: min(100%, 30rem); margin: 0 auto; padding: 4px 16px 0; }
-h1, .value { color: var(--text); font-weight: 800; letter-spacing: -0.02em; }
-h1 { font-size: 1.625rem; line-height: 1.27; }
-h2, .accent { font-size: 0.8125rem; font-weight: 500; }
-aside, footer { padding: 8px 24px; font-size: 0.8125rem; text-align: center; text-wrap: balance; }
-footer { margin-top: auto; padding-block: 24px; font-size: 0.75rem; }
-svg { flex: none; fill: currentColor; }
+main {
+  display: grid;
+  gap: 12px;
+  width: min(100%, 30rem);
+  margin: 0 auto;
+  padding: 4px 16px 0;
+}
+h1,
+.value {
+  color: var(--text);
+  font-weight: 800;
+  letter-spacing: -0.02em;
+}
+h1 {
+  font-size: 1.625rem;
+  line-height: 1.27;
+}
+h2,
+.accent {
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+aside,
+footer {
+  padding: 8px 24px;
+  font-size: 0.8125rem;
+  text-align: center;
+  text-wrap: balance;
+}
+footer {
+  margin-top: auto;
+  padding-block: 24px;
+  font-size: 0.75rem;
+}
+svg {
+  flex: none;
+  fill: currentColor;
+}
 
-.brand { display: flex; gap: 10px; align-items: center; justify-content: center; font-size: 1.625rem; font-weight: 800; letter-spacing: -0.02em; }
-.brand .logo { width: 36px; }
-.brand .logo-accent { fill: #ffc2d4; }
-.waves { display: block; width: 100%; height: 72px; margin: 12px 0 -1px; }
-.waves :last-child { fill: var(--background); }
-.card { display: grid; gap: 16px; padding: 16px; border: 1px solid var(--border); border-radius: 20px; background: var(--surface); }
+.brand {
+  display: flex;
+  gap: 10px;
+  align-items: center;
+  justify-content: center;
+  font-size: 1.625rem;
+  font-weight: 800;
+  letter-spacing: -0.02em;
+}
+.brand .logo {
+  width: 36px;
+}
+.brand .logo-accent {
+  fill: #ffc2d4;
+}
+.waves {
+  display: block;
+  width: 100%;
+  height: 72px;
+  margin: 12px 0 -1px;
+}
+.waves :last-child {
+  fill: var(--background);
+}
+.card {
+  display: grid;
+  gap: 16px;
+  padding: 16px;
+  border: 1px solid var(--border);
+  border-radius: 20px;
+  background: var(--surface);
+}
 .focus {
   gap: 8px;
   justify-items: center;
@@ -75,9 +164,37 @@ svg { flex: none; fill: currentColor; }
   box-shadow: 0 0 0 12px color-mix(in srgb, var(--tone) 12%, transparent);
   color: var(--tone);
 }
-.badge { padding: 4px 12px; border-radius: 14px; background: var(--tint); color: var(--tone); font-size: 0.75rem; font-weight: 800; }
-.rows li { display: flex; gap: 14px; align-items: center; }
-.icon, .tile { fill: none; stroke: currentColor; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round; }
-.tile { width: 52px; padding: 13px; border-radius: 16px; background: var(--tint); }
-.tile, .accent { color: var(--tone); }
-.value { font-size: 1.1875rem; }
+.badge {
+  padding: 4px 12px;
+  border-radius: 14px;
+  background: var(--tint);
+  color: var(--tone);
+  font-size: 0.75rem;
+  font-weight: 800;
+}
+.rows li {
+  display: flex;
+  gap: 14px;
+  align-items: center;
+}
+.icon,
+.tile {
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.8;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.tile {
+  width: 52px;
+  padding: 13px;
+  border-radius: 16px;
+  background: var(--tint);
+}
+.tile,
+.accent {
+  color: var(--tone);
+}
+.value {
+  font-size: 1.1875rem;
+}

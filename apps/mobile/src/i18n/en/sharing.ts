@@ -1,1 +1,55 @@
-export const sharing = {} as const;
+export const sharing = {
+  title: 'Share cycle',
+  linkCount_one: '{{count}} link',
+  linkCount_other: '{{count}} links',
+  emptyTitle: 'Keep someone in the loop',
+  emptyMessage: 'Send a private link to a person you trust. They need no app or account.',
+  premiumNote: 'Sharing is part of Tidelle Premium.',
+  limitNote: 'You can have {{limit}} links. Revoke one to create another.',
+  list: {
+    title: 'Your links',
+    usage: '{{shareCount}} of {{limit}}',
+    createdOn: 'Created {{date}}',
+  },
+  access: {
+    visibleTitle: 'Anyone with a link sees',
+    phase: 'Your current phase',
+    nextPeriod: 'When your next period is expected',
+    fertileWindow: 'Your estimated fertile window',
+    hiddenTitle: 'They don’t see',
+    name: 'Your name or email',
+    logs: 'Your flow, symptoms, moods or notes',
+    lateNote:
+      'If your period is late or predictions are paused, the page only says “No prediction right now”.',
+  },
+  create: {
+    open: 'Create a link',
+    label: 'Who is it for?',
+    placeholder: 'My partner',
+    hint: 'Only you see this name. Use one link per person, so you can revoke each one separately.',
+    required: 'Add a name, so you know whose link this is.',
+    submit: 'Create link',
+  },
+  created: {
+    title: 'Your link is ready',
+    warning: 'Send or copy it now. For your privacy, Tidelle can’t show this link again.',
+    share: 'Send link',
+    copy: 'Copy link',
+    copied: 'Copied',
+  },
+  revoke: {
+    action: 'Revoke',
+    label: 'Revoke link for {{label}}',
+    title: 'Revoke this link?',
+    message: 'The link for “{{label}}” stops working right away. Tidelle won’t notify them.',
+    confirm: 'Revoke link',
+    done: 'Link revoked',
+  },
+  paused: {
+    status: 'Paused',
+    title: 'Your links are paused',
+    message:
+      'Premium has ended, so they show “Link expired”. Renew before {{date}} to keep them. After that they are revoked.',
+    renew: 'Renew Premium',
+  },
+} as const;

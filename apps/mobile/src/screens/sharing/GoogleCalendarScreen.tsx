@@ -1,4 +1,0 @@
-// SKELETON
-export function GoogleCalendarScreen() {
-  return null;
-}

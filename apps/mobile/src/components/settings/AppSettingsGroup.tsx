@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useAppLockState } from '../../hooks/appLock/useAppLock';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import { formatWeekday } from '../../i18n/formatters';
 import { useThemeStore, type ThemePreference } from '../../store/themeStore';
@@ -17,6 +18,7 @@ export function AppSettingsGroup() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const themePreference = useThemeStore((state) => state.preference);
+  const isAppLockEnabled = useAppLockState().settings.isEnabled;
   const { weekStart } = useProfile();
   const updateProfile = useUpdateProfile();
   const description = t('settings.followsPhone');
@@ -24,6 +26,12 @@ export function AppSettingsGroup() {
     <ListGroup title={t('settings.app.title')}>
       <NotificationsRow />
       <GoogleCalendarRow />
+      <ListRow
+        icon="lock-closed"
+        label={t('appLock.title')}
+        value={t(isAppLockEnabled ? 'settings.on' : 'settings.off')}
+        onPress={() => navigation.navigate('AppLock')}
+      />
       <SubscriptionRow />
       <SelectRow<ThemePreference>
         icon="contrast"

@@ -23,6 +23,12 @@ export function DataSettingsGroup() {
         label={t('settings.data.transfer')}
         onPress={() => navigation.navigate('DataTransfer')}
       />
+      <ListRow
+        icon="trash"
+        tone="danger"
+        label={t('account.deletion.title')}
+        onPress={() => navigation.navigate('DeleteAccount')}
+      />
     </ListGroup>
   );
 }

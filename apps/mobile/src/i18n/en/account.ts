@@ -19,7 +19,7 @@ export const account = {
   },
   signOutTitle: 'Devices',
   signOutHint: 'Lost a phone, or signed in on someone else’s? This stops it from syncing.',
-  apple: { separator: 'or', failed: 'Apple couldn’t sign you in. Try again, or use your email.' },
+  apple: { separator: 'or', pending: 'Signing in with Apple' },
   deletion: {
     title: 'Delete account',
     heading: 'Delete everything, for good',
@@ -46,8 +46,10 @@ export const account = {
     export: 'Export my data first',
     action: 'Delete my account',
     offline: 'You need a connection to delete your account.',
+    signedOut: 'Sign in again first, so we know it’s you.',
     confirmTitle: 'Delete your account?',
-    confirmMessage: 'Everything you’ve logged will be gone, and we can’t bring it back.',
+    confirmMessage:
+      'Everything you’ve logged will be gone, and we can’t bring it back. A subscription keeps billing until you cancel it in your store.',
     confirm: 'Delete for good',
     cancel: 'Keep my account',
     doneTitle: 'Your account is deleted',

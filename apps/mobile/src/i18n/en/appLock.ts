@@ -1,1 +1,25 @@
-export const appLock = {} as const;
+export const appLock = {
+  title: 'App lock',
+  introTitle: 'For your eyes only',
+  intro: 'Open Tidelle with the face, fingerprint or passcode that unlocks this phone.',
+  enable: 'Lock Tidelle',
+  enableDescription: 'Also hides it in the app switcher',
+  enableDescriptionAndroid: 'Also hides it in recent apps and blocks screenshots',
+  timeoutTitle: 'Lock when I leave',
+  immediately: 'Immediately',
+  afterMinutes_one: 'After {{count}} minute',
+  afterMinutes_other: 'After {{count}} minutes',
+  limits: 'Anyone who can unlock this phone can unlock Tidelle. This setting stays on this phone.',
+  prompts: {
+    enable: 'Turn on app lock',
+    disable: 'Turn off app lock',
+    unlock: 'Unlock Tidelle',
+  },
+  failed: 'Your phone couldn’t confirm it’s you. Please try again.',
+  notEnrolledTitle: 'Set a screen lock first',
+  notEnrolledMessage: 'This phone has no passcode. Add one in its settings, then come back.',
+  disabledWithoutPasscode: 'App lock is off, because this phone no longer has a passcode.',
+  lockedTitle: 'Tidelle is locked',
+  lockedMessage: 'Use your face, fingerprint or passcode.',
+  unlock: 'Unlock',
+} as const;

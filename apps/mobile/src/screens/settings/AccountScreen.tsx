@@ -16,8 +16,9 @@ import { ProfileAvatar } from '../../components/settings/ProfileAvatar';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SPACING } from '../../constants/theme';
 import { useSession } from '../../hooks/auth/useSession';
+import type { ScreenProps } from '../../navigation/RootStack';
 
-export function AccountScreen() {
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation();
   const { account, token } = useSession();
   const [isEditingName, setIsEditingName] = useState(false);
@@ -36,12 +37,20 @@ export function AccountScreen() {
           description={account?.displayName ?? t('account.displayName.unset')}
           onPress={() => setIsEditingName(true)}
         />
-        {account?.email && (
+        {account?.email ? (
           <ListRow
             icon="mail"
             tone="follicular"
             label={t('account.email.label')}
             description={account.email}
+          />
+        ) : (
+          <ListRow
+            icon="mail"
+            tone="follicular"
+            label={t('account.email.add')}
+            description={t('account.email.addDescription')}
+            onPress={() => navigation.navigate('AddEmail')}
           />
         )}
       </ListGroup>

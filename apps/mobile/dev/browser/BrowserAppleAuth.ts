@@ -1,4 +1,0 @@
-// SKELETON
-export class BrowserAppleAuth {
-  constructor(readonly apiUrl: string) {}
-}

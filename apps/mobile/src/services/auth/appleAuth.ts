@@ -1,6 +1,0 @@
-// SKELETON
-export type AppleAuth = object;
-
-export function createAppleAuth(): AppleAuth {
-  return {};
-}

@@ -1,4 +1,3 @@
-import type { AppStateStatus } from 'react-native';
 import { createStore } from 'zustand';
 
 import type { LocalDatabase } from '../../database/LocalDatabase';
@@ -60,7 +59,8 @@ export class AppLock {
     this.store.setState({ isLocked: false });
   }
 
-  handleAppStateChange(appState: AppStateStatus): void {
+  /** `appState` comes from React Native's `AppState`; an unknown value counts as foreground. */
+  handleAppStateChange(appState: string | null | undefined): void {
     const isForeground = appState !== 'background' && appState !== 'inactive';
     const isLocked = this.store.getState().isLocked || (isForeground && this.hasTimedOut());
     if (appState === 'background') this.backgroundedAt ??= this.clock.getNow().getTime();

@@ -13,8 +13,8 @@ function hasMessage(code: string): code is keyof typeof errors.api {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof PeriodValidationError) {
     const { periodError } = error;
-    return periodError.code === 'overlap'
-      ? t('errors.period.overlap', {
+    return 'conflictingStartDate' in periodError
+      ? t(`errors.period.${periodError.code}`, {
           date: formatDate(periodError.conflictingStartDate, 'dayMonth'),
         })
       : t(`errors.period.${periodError.code}`);

@@ -1,10 +1,10 @@
-import type { LocalDate } from '../dates/localDate';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import { continuesPeriod } from './normalizeCycles';
 import type { Period } from './types';
 
 export type PeriodError =
   | { code: 'future_start' | 'future_end' | 'end_before_start' }
-  | { code: 'overlap'; conflictingStartDate: LocalDate };
+  | { code: 'overlap' | 'end_required'; conflictingStartDate: LocalDate };
 
 /** `otherPeriods` must not contain the period that is being edited. */
 export function validatePeriod(
@@ -23,5 +23,11 @@ export function validatePeriod(
       ? continuesPeriod(other, period.startDate)
       : continuesPeriod(period, other.startDate),
   );
-  return conflict ? { code: 'overlap', conflictingStartDate: conflict.startDate } : null;
+  if (!conflict) return null;
+  const isResolvedByEnd =
+    period.endDate === null && countDaysBetween(period.startDate, conflict.startDate) > 1;
+  return {
+    code: isResolvedByEnd ? 'end_required' : 'overlap',
+    conflictingStartDate: conflict.startDate,
+  };
 }

@@ -6,6 +6,7 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 const MIN_WIDTH = 88;
+const COMPACT_WINDOW_WIDTH = 360;
 
 interface StatCardProps {
   value: string | number;
@@ -15,12 +16,12 @@ interface StatCardProps {
 
 /** One figure in a wrapping `Row`. */
 export function StatCard({ value, unit, label }: StatCardProps) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   return (
     <Card style={[styles.card, { flexBasis: MIN_WIDTH * fontScale }]}>
       <Column accessible role="group" aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}>
-        <Row align="baseline" wrap style={styles.value}>
-          <Text variant="title">{value}</Text>
+        <Row gap="xs" align="baseline" wrap>
+          <Text variant={width < COMPACT_WINDOW_WIDTH ? 'subtitle' : 'title'}>{value}</Text>
           {unit !== undefined && (
             <Text variant="caption" weight={600} color="textMuted">
               {unit}
@@ -36,6 +37,5 @@ export function StatCard({ value, unit, label }: StatCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignSelf: 'stretch', padding: SPACING.md },
-  value: { columnGap: SPACING.xs, rowGap: 0 },
+  card: { flexGrow: 1, alignSelf: 'stretch', padding: SPACING.md, paddingRight: SPACING.xs },
 });

@@ -8,7 +8,8 @@ import { useDialog } from '../../hooks/useDialog';
 import { useRecordMutation } from '../../hooks/useRecordMutation';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatters';
-import { Button, StateView } from '../common';
+import { Button } from '../common';
+import { IdleRing } from './IdleRing';
 import { PeriodDateSheet } from './PeriodDateSheet';
 
 export function PausedOverview() {
@@ -41,11 +42,13 @@ export function PausedOverview() {
   }
 
   return (
-    <StateView
-      icon="pause"
-      title={t('pause.activeTitle')}
-      message={t('pause.activeMessage', { date: formatDate(pausedSince, 'dayMonth') })}
-    >
+    <>
+      <IdleRing
+        tone="primary"
+        icon="pause"
+        title={t('pause.activeTitle')}
+        message={t('pause.activeMessage', { date: formatDate(pausedSince, 'dayMonth') })}
+      />
       <Button
         variant="secondary"
         icon="play"
@@ -54,6 +57,6 @@ export function PausedOverview() {
         onPress={() => void handleResume()}
       />
       {isSheetOpen && <PeriodDateSheet initialDate={today} onClose={() => setIsSheetOpen(false)} />}
-    </StateView>
+    </>
   );
 }

@@ -28,7 +28,8 @@ export const errors = {
     google_unreachable: 'Google isn’t answering right now. Please try again in a moment.',
     rules_not_accepted: 'Please agree to the community rules on the Circle tab first.',
     post_not_found: 'That post is no longer here.',
-    post_blocked_term: 'This includes a word or phrase that isn’t allowed in the Circle. Please reword it.',
+    post_blocked_term:
+      'This includes a word or phrase that isn’t allowed in the Circle. Please reword it.',
     display_name_required: 'Choose a name in Settings, or post anonymously.',
     circle_suspended: 'A moderator has paused your posting for now.',
     moderator_required: 'This is for Tidelle’s moderators only.',
@@ -39,7 +40,9 @@ export const errors = {
     future_start: 'A period can’t start in the future. Choose today or an earlier day.',
     future_end: 'The last day can’t be in the future. Choose today or an earlier day.',
     end_before_start: 'The last day is before the first day. Choose a later last day.',
+    end_required:
+      'This is close to the period that started on {{date}}, so it needs a last day. Add it with both days in Cycle history.',
     overlap:
-      'This runs into the period that started on {{date}}. Choose other dates, or give the earlier period an earlier last day.',
+      'This runs into the period that started on {{date}}. Choose other dates, or edit that one in Cycle history.',
   },
 } as const;

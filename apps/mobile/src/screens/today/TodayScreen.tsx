@@ -3,15 +3,8 @@ import { getVisiblePhase, type CycleStatus } from '@tidelle/core';
 import { useTranslation } from 'react-i18next';
 
 import { SessionExpiredBanner } from '../../components/auth/SessionExpiredBanner';
-import {
-  Button,
-  Disclaimer,
-  IconButton,
-  Row,
-  Screen,
-  StateView,
-  TabHeader,
-} from '../../components/common';
+import { Button, Disclaimer, IconButton, Row, Screen, TabHeader } from '../../components/common';
+import { IdleRing } from '../../components/cycle/IdleRing';
 import { LateOverview } from '../../components/cycle/LateOverview';
 import { MissingEndPrompt } from '../../components/cycle/MissingEndPrompt';
 import { PausedOverview } from '../../components/cycle/PausedOverview';
@@ -79,7 +72,7 @@ export function TodayScreen() {
       onRefresh={() => sync.runSync()}
     >
       {status.kind === 'empty' && (
-        <StateView
+        <IdleRing
           icon="water"
           tone="menstruation"
           title={t('today.emptyTitle')}

@@ -129,3 +129,17 @@ it('discards a response that arrives after stop', async () => {
 
   expect(await database.read((queries) => readLocalValue(queries, SYNC_CURSOR))).toBeNull();
 });
+
+it('pushes every record again after the epoch changes', async () => {
+  const { server, sync, startSync } = await createFixture();
+  await startSync();
+  server.recordLog.length = 0;
+  server.setHandler('GET /sync/pull', ({ query }) => {
+    if (query.has('since')) throw new ApiFailure(409, 'sync_epoch_changed');
+    return { records: [], cursor: '0', hasMore: false };
+  });
+
+  await sync.runSync();
+
+  expect(server.recordLog).toHaveLength(4);
+});

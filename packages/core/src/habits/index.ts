@@ -1,3 +1,11 @@
+export * from './achievements';
+export * from './checkedDays';
+export * from './completion';
+export * from './habitDays';
+export * from './habitEdits';
+export * from './habitPhases';
+export * from './habitRanges';
 export * from './phaseTimeline';
 export * from './schedule';
+export * from './streaks';
 export type * from './types';

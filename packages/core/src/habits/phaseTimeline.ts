@@ -13,12 +13,14 @@ import { toDayNumber, type DateRange, type LocalDate } from '../dates/localDate'
 export interface PhaseDay {
   /** A late day is `'luteal'`. */
   phase: Phase;
+  cycleStartDayNumber: number;
   /** The day lies between the predicted and the logged period end, so its phase may have changed. */
   isRevised: boolean;
 }
 
 export interface PhaseTimeline {
   today: LocalDate;
+  todayNumber: number;
   /** Returns `null` during a pause and before the first cycle was logged. */
   getPhaseDay(dayNumber: number): PhaseDay | null;
 }
@@ -47,19 +49,18 @@ function estimateCycle(history: CycleHistory, knownCycles: Cycle[]): CycleEstima
 }
 
 function calculatePhaseDay(cycle: CycleEstimate, dayNumber: number, todayNumber: number): PhaseDay {
-  const { startDayNumber, cycleLength, periodLength, initialPeriodLength } = cycle;
-  const elapsedDays = dayNumber - startDayNumber;
-  const isForecast = dayNumber > todayNumber && todayNumber <= startDayNumber + cycleLength;
+  const { startDayNumber: cycleStartDayNumber, cycleLength } = cycle;
+  const elapsedDays = dayNumber - cycleStartDayNumber;
+  const isForecast = dayNumber > todayNumber && todayNumber <= cycleStartDayNumber + cycleLength;
   if (isForecast && elapsedDays >= cycleLength) {
-    const cycleDay = (elapsedDays % cycleLength) + 1;
-    return { phase: getPhase(cycleDay, cycleLength, cycle.forecastPeriodLength), isRevised: false };
+    const dayOffset = elapsedDays % cycleLength;
+    const phase = getPhase(dayOffset + 1, cycleLength, cycle.forecastPeriodLength);
+    return { phase, cycleStartDayNumber: dayNumber - dayOffset, isRevised: false };
   }
-  if (elapsedDays > cycleLength) return { phase: 'luteal', isRevised: false };
-  const phase = getPhase(elapsedDays + 1, cycleLength, periodLength);
-  return {
-    phase,
-    isRevised: phase !== getPhase(elapsedDays + 1, cycleLength, initialPeriodLength),
-  };
+  if (elapsedDays > cycleLength) return { phase: 'luteal', cycleStartDayNumber, isRevised: false };
+  const phase = getPhase(elapsedDays + 1, cycleLength, cycle.periodLength);
+  const initialPhase = getPhase(elapsedDays + 1, cycleLength, cycle.initialPeriodLength);
+  return { phase, cycleStartDayNumber, isRevised: phase !== initialPhase };
 }
 
 /**
@@ -103,6 +104,7 @@ export function createPhaseTimeline(
 
   return {
     today,
+    todayNumber,
     getPhaseDay(dayNumber) {
       if (!phaseDays.has(dayNumber)) phaseDays.set(dayNumber, findPhaseDay(dayNumber));
       return phaseDays.get(dayNumber) ?? null;

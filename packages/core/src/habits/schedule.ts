@@ -1,5 +1,5 @@
 import type { Phase } from '../cycles';
-import { getWeekday, toDayNumber, type LocalDate } from '../dates/localDate';
+import { addDays, getWeekday, toDayNumber, type LocalDate } from '../dates/localDate';
 import type { PhaseTimeline } from './phaseTimeline';
 import type { Habit, HabitSchedule } from './types';
 
@@ -8,6 +8,7 @@ export const HABIT_CHECK_ID = 'habit';
 /** The check id that marks a day as skipped. */
 export const SKIP_CHECK_ID = 'skip';
 
+const LOOKAHEAD_DAYS = 180;
 const ENCLOSING_PHASES: Partial<Record<Phase, Phase>> = { ovulation: 'fertile', pms: 'luteal' };
 
 /** Returns `undefined` for a `date` before the habit's creation. */
@@ -19,6 +20,14 @@ export function getLatestSchedule(habit: Habit): HabitSchedule {
   const schedule = habit.schedules.at(-1);
   if (!schedule) throw new Error(`schedules of habit ${habit.id} is empty`);
   return schedule;
+}
+
+export function getHabitStartDate(habit: Habit): LocalDate {
+  return (habit.schedules[0] ?? getLatestSchedule(habit)).effectiveFrom;
+}
+
+export function isHabitArchived(habit: Habit): boolean {
+  return getLatestSchedule(habit).archived;
 }
 
 export function matchesWeekday(schedule: HabitSchedule, dayNumber: number): boolean {
@@ -42,6 +51,15 @@ export function isHabitScheduled(habit: Habit, date: LocalDate, timeline: PhaseT
   if (!schedule) return false;
   const dayNumber = toDayNumber(date);
   return matchesWeekday(schedule, dayNumber) && matchesPhase(schedule, dayNumber, timeline);
+}
+
+/** Returns the first scheduled date after today, or `null` for none within `LOOKAHEAD_DAYS`. */
+export function findNextScheduledDate(habit: Habit, timeline: PhaseTimeline): LocalDate | null {
+  for (let dayOffset = 1; dayOffset <= LOOKAHEAD_DAYS; dayOffset += 1) {
+    const date = addDays(timeline.today, dayOffset);
+    if (isHabitScheduled(habit, date, timeline)) return date;
+  }
+  return null;
 }
 
 export function areStepsDone({ steps }: HabitSchedule, checkIds: readonly string[]): boolean {

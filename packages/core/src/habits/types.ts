@@ -39,3 +39,11 @@ export interface CheckedDay {
 
 /** A habit without checks has no key. */
 export type CheckedDaysByHabit = Record<string, CheckedDay[]>;
+
+export interface HabitCheck {
+  habitId: string;
+  /** A step id, `HABIT_CHECK_ID` or `SKIP_CHECK_ID`. */
+  stepId: string;
+  date: LocalDate;
+  done: boolean;
+}

@@ -1,4 +1,9 @@
-// SKELETON
+import { useAchievementAwards } from '../../hooks/achievements/useAchievementAwards';
+import { AwardNotice } from './AwardNotice';
+
 export function AchievementCelebration() {
-  return null;
+  const { awardedCode, dismissAward } = useAchievementAwards();
+  return (
+    awardedCode && <AwardNotice key={awardedCode} code={awardedCode} onDismiss={dismissAward} />
+  );
 }

@@ -1,4 +1,46 @@
-// SKELETON
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { useAchievements } from '../../hooks/achievements/useAchievements';
+import { Card, Column, QueryFallback, Row, SectionHeader, Text } from '../common';
+import { AchievementEmblem } from './AchievementEmblem';
+import { formatEarnedCount } from './formatEarnedCount';
+
+const EMBLEM_SIZE = 50;
+
 export function AchievementSummaryCard() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
+  const query = useAchievements();
+  if (!query.data) return <QueryFallback query={query} skeletonHeights={[156]} />;
+
+  const title = t('achievements.title');
+  const detail = formatEarnedCount(query.data);
+  return (
+    <Card
+      aria-label={t('habits.labelledValue', { label: title, value: detail })}
+      onPress={() => navigation.navigate('Achievements')}
+    >
+      <SectionHeader title={title} detail={detail} />
+      <Row align="flex-start" wrap style={styles.row}>
+        {query.data.map(({ code, earnedAt }) => (
+          <Column
+            key={code}
+            gap="xs"
+            align="center"
+            style={{ flexGrow: 1, flexBasis: EMBLEM_SIZE * fontScale }}
+          >
+            <AchievementEmblem code={code} earned={earnedAt !== null} size={EMBLEM_SIZE} />
+            <Text variant="micro" color={earnedAt === null ? 'textMuted' : 'text'} align="center">
+              {t(`achievements.${code}.name`)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
 }
+
+const styles = StyleSheet.create({ row: { columnGap: 0 } });

@@ -1,7 +1,8 @@
-import type { CheckedDay, CheckedDaysByHabit, DateRange } from '@tidelle/core';
+import type { CheckedDay, CheckedDaysByHabit, DateRange, HabitCheck } from '@tidelle/core';
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Queries } from '../LocalDatabase';
+import type { RecordEditor, RecordKey } from '../RecordEditor';
 import { buildInCondition } from '../recordTables';
 import { habitChecks, habits } from '../schema';
 
@@ -29,4 +30,24 @@ export async function readCheckedDays(
     )
     GROUP BY habit_id`);
   return Object.fromEntries(rows.map(([id, days]) => [id, JSON.parse(days) as CheckedDay[]]));
+}
+
+/** Returns `null` for a key of another entity. */
+export function parseCheckKey({
+  entity,
+  id,
+}: RecordKey): Pick<HabitCheck, 'habitId' | 'date'> | null {
+  if (entity !== 'habitCheck') return null;
+  return { habitId: id.slice(0, id.indexOf(':')), date: id.slice(id.lastIndexOf(':') + 1) };
+}
+
+export async function deleteHabitChecks(editor: RecordEditor, habitId: string): Promise<void> {
+  const rows = await editor.queries
+    .select({ id: habitChecks.id })
+    .from(habitChecks)
+    .where(eq(habitChecks.habitId, habitId));
+  await editor.deleteRecords(
+    'habitCheck',
+    rows.map(({ id }) => id),
+  );
 }

@@ -1,9 +1,19 @@
-import { createPhaseTimeline, type Habit, type LocalDate, type PhaseTimeline } from '@tidelle/core';
+import {
+  applyHabitDraft,
+  createPhaseTimeline,
+  setHabitArchived,
+  type Habit,
+  type HabitDraft,
+  type LocalDate,
+  type PhaseTimeline,
+} from '@tidelle/core';
 
 import type { Queries } from '../LocalDatabase';
+import type { RecordEditor } from '../RecordEditor';
+import { readPayloads } from '../recordTables';
 import { habits } from '../schema';
 import { listCycles } from './cycleRepository';
-import { readCheckedDays } from './habitCheckRepository';
+import { deleteHabitChecks, readCheckedDays } from './habitCheckRepository';
 import { readProfile } from './profileRepository';
 
 /** Returns every habit, archived ones included, oldest first. */
@@ -32,4 +42,33 @@ export async function readPhaseTimeline(
   const { typicalCycleLength, pausedSince, pastPauses } = await readProfile(queries);
   const cycles = await listCycles(queries);
   return createPhaseTimeline({ cycles, typicalCycleLength, pausedSince }, pastPauses, today);
+}
+
+async function readHabit(queries: Queries, habitId: string): Promise<Habit | undefined> {
+  return (await readPayloads(queries, 'habit', [habitId])).get(habitId);
+}
+
+/** Updates the habit `habitId`, or creates it at `now` when it does not exist. */
+export async function saveHabit(
+  editor: RecordEditor,
+  { habitId, draft, now }: { habitId: string; draft: HabitDraft; now: Date },
+  today: LocalDate,
+): Promise<void> {
+  const storedHabit = await readHabit(editor.queries, habitId);
+  const habit = storedHabit ?? { id: habitId, createdAt: now.toISOString(), schedules: [] };
+  await editor.saveRecord('habit', applyHabitDraft(habit, draft, today));
+}
+
+export async function updateHabitArchived(
+  editor: RecordEditor,
+  { habitId, archived }: { habitId: string; archived: boolean },
+  today: LocalDate,
+): Promise<void> {
+  const habit = await readHabit(editor.queries, habitId);
+  if (habit) await editor.saveRecord('habit', setHabitArchived(habit, archived, today));
+}
+
+export async function deleteHabit(editor: RecordEditor, habitId: string): Promise<void> {
+  await editor.deleteRecords('habit', [habitId]);
+  await deleteHabitChecks(editor, habitId);
 }

@@ -1,6 +1,0 @@
-// SKELETON
-export type TimePicker = object;
-
-export function createTimePicker(): TimePicker {
-  return {};
-}

@@ -1,0 +1,71 @@
+import { getWeekday, toDayNumber } from '@tidelle/core';
+
+import { createAccount, getDate } from '../support/accounts';
+import type { Device } from '../support/Device';
+import { expect, test } from '../support/fixtures';
+
+async function startNewHabit(device: Device) {
+  await device.tapControl('Habits', 'tab');
+  await device.tapControl('New habit');
+}
+
+test('acceptance 4: a habit created and checked offline reaches a second device in one sync', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const firstDevice = await openDevice(account);
+  const secondDevice = await openDevice(account);
+  await firstDevice.setOffline(true);
+  await startNewHabit(firstDevice);
+  await firstDevice.fillField('Name', 'Stretch');
+  for (const [index, title] of ['Neck', 'Hips'].entries()) {
+    await firstDevice.tapControl('Add a step');
+    await firstDevice.fillField(`Step ${index + 1}`, title);
+  }
+  await firstDevice.tapControl('Save');
+  await firstDevice.tapControl('Today', 'tab');
+  await firstDevice.tapControl('Neck', 'checkbox');
+  await firstDevice.tapControl('Hips', 'checkbox');
+  await firstDevice.expectText('All done for today');
+
+  await firstDevice.setOffline(false);
+  await expect(firstDevice.getText('Offline')).toBeHidden();
+  await firstDevice.runSync();
+  await secondDevice.runSync();
+
+  await secondDevice.expectText('Stretch');
+  await expect(secondDevice.getControl('Neck', 'checkbox')).toBeChecked();
+  await expect(secondDevice.getControl('Hips', 'checkbox')).toBeChecked();
+});
+
+test('acceptance 5: Monday, Wednesday and Friday make a streak of 3', async ({ openDevice }) => {
+  const device = await openDevice(await createAccount());
+  // The server rejects dates that are in its future.
+  await device.setOffline(true);
+  await device.advanceDays((8 - getWeekday(toDayNumber(getDate(0)))) % 7);
+  await startNewHabit(device);
+  await device.fillField('Name', 'Run');
+  for (const weekday of ['Tuesday', 'Thursday', 'Saturday', 'Sunday'])
+    await device.tapControl(weekday, 'checkbox');
+  await device.tapControl('Save');
+  await device.tapControl('Today', 'tab');
+
+  await device.tapControl('Run', 'checkbox');
+  for (const weekday of [/^Wednesday/, /^Friday/]) {
+    await device.advanceDays(2);
+    await device.expectText(weekday);
+    await device.tapControl('Run', 'checkbox');
+  }
+
+  await device.expectText('3-day streak');
+});
+
+test('acceptance 12: a free user with 3 habits gets the Paywall for a new habit', async ({
+  openDevice,
+}) => {
+  const device = await openDevice(await createAccount({ habitCount: 3 }));
+
+  await startNewHabit(device);
+
+  await expect(device.getControl(/Yearly/, 'radio')).toBeVisible();
+});

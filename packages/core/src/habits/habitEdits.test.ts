@@ -1,0 +1,74 @@
+import { buildHabit } from '../../test/habits';
+import {
+  applyHabitDraft,
+  isFreeHabitLimitReached,
+  setHabitArchived,
+  toHabitDraft,
+  validateHabitText,
+  type HabitDraft,
+} from './habitEdits';
+import { toggleHabitPhase } from './habitPhases';
+import { isHabitArchived } from './schedule';
+import type { Habit } from './types';
+
+function editHabit(habit: Habit, changes: Partial<HabitDraft>, today = '2026-11-10'): Habit {
+  return applyHabitDraft(habit, { ...toHabitDraft(habit), ...changes }, today);
+}
+
+it.each([
+  [' \n', 'empty'],
+  ['🌙'.repeat(60), null],
+  ['a'.repeat(61), 'too_long'],
+])('validates the text %j as %s', (text, expected) => {
+  expect(validateHabitText(text)).toBe(expected);
+});
+
+it('adds no schedule version for a new name', () => {
+  expect(editHabit(buildHabit(), { name: 'Yoga' }).schedules).toHaveLength(1);
+});
+
+it('keeps one version for several edits on one day', () => {
+  const habit = editHabit(editHabit(buildHabit(), { weekdays: [1] }), { weekdays: [2] });
+
+  expect(habit.schedules).toMatchObject([
+    { effectiveFrom: '2026-11-02' },
+    { effectiveFrom: '2026-11-10', weekdays: [2] },
+  ]);
+});
+
+it('keeps versions in order when the local date moves back', () => {
+  const habit = editHabit(
+    editHabit(buildHabit(), { weekdays: [1] }),
+    { weekdays: [2] },
+    '2026-11-09',
+  );
+
+  expect(habit.schedules.map(({ effectiveFrom }) => effectiveFrom)).toEqual([
+    '2026-11-02',
+    '2026-11-09',
+  ]);
+});
+
+it('keeps an edited habit archived', () => {
+  const habit = setHabitArchived(buildHabit(), true, '2026-11-05');
+
+  expect(isHabitArchived(editHabit(habit, { weekdays: [1] }))).toBe(true);
+});
+
+it('reaches the free limit with 3 active habits', () => {
+  expect(isFreeHabitLimitReached([buildHabit(), buildHabit(), buildHabit()])).toBe(true);
+});
+
+it('leaves archived habits out of the free limit', () => {
+  expect(
+    isFreeHabitLimitReached([buildHabit(), buildHabit(), buildHabit({ archived: true })]),
+  ).toBe(false);
+});
+
+it('selects hidden fertile days with the follicular phase', () => {
+  expect(toggleHabitPhase(['pms'], 'follicular', true)).toEqual(['follicular', 'fertile', 'pms']);
+});
+
+it('deselects hidden fertile days with the follicular phase', () => {
+  expect(toggleHabitPhase(['fertile', 'pms'], 'follicular', true)).toEqual(['pms']);
+});

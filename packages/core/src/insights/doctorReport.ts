@@ -29,7 +29,8 @@ export interface DoctorReport {
   cycles: ReportCycle[];
   currentCycle: CycleSummary;
   statistics: CycleStatistics;
-  loggedDayCount: number;
+  /** Days with spotting or bleeding. */
+  flowDayCount: number;
   heavyFlowDayCount: number;
   /** Days with spotting or bleeding outside a period. */
   intermenstrualDayCount: number;
@@ -101,7 +102,7 @@ export function buildDoctorReport({
     })),
     currentCycle,
     statistics: calculateCycleStatistics(summaries),
-    loggedDayCount: cycleEntries.length,
+    flowDayCount: listFlowDays(cycleEntries).length,
     heavyFlowDayCount: cycleEntries.filter(({ flow }) => flow === 'heavy').length,
     intermenstrualDayCount: listFlowDays(cycleEntries.filter((entry) => !isDuringPeriod(entry)))
       .length,

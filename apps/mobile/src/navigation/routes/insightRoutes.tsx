@@ -1,6 +1,5 @@
-// SKELETON
 import { InsightsScreen } from '../../screens/insights/InsightsScreen';
-import { DoctorReportScreen } from '../../screens/insights/DoctorReportScreen';
+import { DoctorReportScreen } from '../../screens/report/DoctorReportScreen';
 import { RootStack } from '../RootStack';
 
 export type InsightParamList = {

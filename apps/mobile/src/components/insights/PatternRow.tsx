@@ -1,0 +1,48 @@
+import type { CyclePattern, PatternPhase } from '@tidelle/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { PHASE_COLORS, RADIUS } from '../../constants/theme';
+import { formatSymptom } from '../../i18n/formatters';
+import { Column, IconTile, Row, Text, type IconName } from '../common';
+
+const PHASE_ICONS: Record<PatternPhase, IconName> = {
+  menstruation: 'water',
+  follicular: 'leaf',
+  fertile: 'flower',
+  luteal: 'moon',
+  pms: 'cloudy',
+};
+
+export function PatternRow({ pattern }: { pattern: CyclePattern }) {
+  const { t } = useTranslation();
+  const { kind, value, phase, cycleMatches, matchCount } = pattern;
+  const color = PHASE_COLORS[phase];
+  return (
+    <Row gap="md" align="flex-start">
+      <IconTile icon={PHASE_ICONS[phase]} tone={phase} size={40} />
+      <Column flex={1} gap="xs">
+        <Text variant="label">
+          {t(`insights.patterns.${kind}`, {
+            name: kind === 'mood' ? t(`dayLog.moods.${value}`).toLowerCase() : formatSymptom(value),
+            timing: t(`insights.patterns.timings.${phase}`),
+            matchCount,
+            cycleCount: cycleMatches.length,
+          })}
+        </Text>
+        <Row gap="xs">
+          {cycleMatches.map((isMatch, index) => (
+            <View
+              key={index}
+              style={[styles.dot, { borderColor: color }, isMatch && { backgroundColor: color }]}
+            />
+          ))}
+        </Row>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 10, height: 10, borderRadius: RADIUS.pill, borderWidth: 1.5 },
+});

@@ -1,4 +1,0 @@
-// SKELETON
-export function DoctorReportScreen() {
-  return null;
-}

@@ -1,0 +1,58 @@
+import { createAccount, createAccountWithPeriods } from '../support/accounts';
+import type { Device } from '../support/Device';
+import { SMALL_PHONE, test } from '../support/fixtures';
+
+async function scrollToHeading(device: Device, heading: string) {
+  await device.getControl(heading, 'heading').evaluate((element) => element.scrollIntoView());
+}
+
+test('Insights and the doctor report', async ({ openDevice }) => {
+  const device = await openDevice(await createAccount({ isPremium: true, cycleCount: 14, habitCount: 3 }));
+  await device.tapControl('Insights');
+  await device.expectText('Your patterns');
+  await device.captureScreen('insights-default');
+  await scrollToHeading(device, 'Your patterns');
+  await device.captureScreen('insights-patterns');
+  await device.getControl(/For wellbeing only/, 'link').scrollIntoViewIfNeeded();
+  await device.captureScreen('insights-habits');
+
+  await device.tapControl('Doctor report');
+  await device.expectText('Preview');
+  await device.captureScreen('report-default');
+  await scrollToHeading(device, 'Cycles');
+  await device.captureScreen('report-cycles');
+  await device.page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new Error('createObjectURL failed');
+    };
+  });
+  await device.tapControl('Create and share PDF');
+  await scrollToHeading(device, 'Moods');
+  await device.captureScreen('report-error');
+});
+
+const START_OFFSETS_BY_STATE = {
+  empty: [],
+  'one-cycle': [-10],
+  'two-cycles': [-32, -2],
+  'long-interval': [-726, -698, -668, -68, -39, -10],
+};
+
+for (const [state, startOffsets] of Object.entries(START_OFFSETS_BY_STATE)) {
+  test(`Insights and the report of a free account in state ${state}`, async ({ openDevice }) => {
+    const device = await openDevice(await createAccountWithPeriods(startOffsets));
+    await device.tapControl('Insights');
+    await device.captureScreen(`insights-${state}`);
+    await device.tapControl('Doctor report');
+    await device.captureScreen(`report-${state}`);
+  });
+}
+
+test('120 cycles on a small phone', async ({ openDevice }) => {
+  const device = await openDevice(await createAccount({ cycleCount: 120 }), SMALL_PHONE);
+  await device.tapControl('Insights');
+  await device.tapControl(/in progress/, 'radio');
+  await device.captureScreen('insights-small');
+  await device.tapControl('Doctor report');
+  await device.captureScreen('report-small');
+});

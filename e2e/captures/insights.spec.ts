@@ -2,18 +2,24 @@ import { createAccount, createAccountWithPeriods } from '../support/accounts';
 import type { Device } from '../support/Device';
 import { SMALL_PHONE, test } from '../support/fixtures';
 
+const HEADING_TOP_OFFSET = 90;
+
 async function scrollToHeading(device: Device, heading: string) {
-  await device.getControl(heading, 'heading').evaluate((element) => element.scrollIntoView());
+  const bounds = await device.getControl(heading, 'heading').boundingBox();
+  await device.page.mouse.move(8, 300);
+  await device.page.mouse.wheel(0, Number(bounds?.y) - HEADING_TOP_OFFSET);
 }
 
 test('Insights and the doctor report', async ({ openDevice }) => {
-  const device = await openDevice(await createAccount({ isPremium: true, cycleCount: 14, habitCount: 3 }));
+  const device = await openDevice(
+    await createAccount({ isPremium: true, cycleCount: 14, habitCount: 3 }),
+  );
   await device.tapControl('Insights');
   await device.expectText('Your patterns');
   await device.captureScreen('insights-default');
   await scrollToHeading(device, 'Your patterns');
   await device.captureScreen('insights-patterns');
-  await device.getControl(/For wellbeing only/, 'link').scrollIntoViewIfNeeded();
+  await device.page.mouse.wheel(0, 2000);
   await device.captureScreen('insights-habits');
 
   await device.tapControl('Doctor report');

@@ -2,7 +2,13 @@ import { readFile } from 'node:fs/promises';
 import { createCustomSymptom, MAX_CUSTOM_SYMPTOM_LENGTH, type Mood } from '@tidelle/core';
 import { extractText } from 'unpdf';
 
-import { createAccount, createAccountWithPeriods, getDate, pushRecord, type TestAccount } from '../support/accounts';
+import {
+  createAccount,
+  createAccountWithPeriods,
+  getDate,
+  pushRecord,
+  type TestAccount,
+} from '../support/accounts';
 import type { Device } from '../support/Device';
 import { expect, test } from '../support/fixtures';
 
@@ -15,7 +21,10 @@ async function printReport(device: Device, cycleCount: number, scale = 1): Promi
   await device.tapControl('Insights');
   await device.tapControl('Doctor report');
   await device.tapControl(`${cycleCount} cycles`, 'radio');
-  const [download] = await Promise.all([device.page.waitForEvent('download'), device.tapControl('Create and share PDF')]);
+  const [download] = await Promise.all([
+    device.page.waitForEvent('download'),
+    device.tapControl('Create and share PDF'),
+  ]);
 
   const printPage = await device.page.context().newPage();
   await printPage.setContent(await readFile(await download.path(), 'utf8'));
@@ -26,14 +35,25 @@ async function printReport(device: Device, cycleCount: number, scale = 1): Promi
 
 function pushDayEntry(account: TestAccount, dayOffset: number, mood: Mood, symptoms: string[]) {
   const date = getDate(dayOffset);
-  return pushRecord(account, 'dayEntry', date, { date, flow: 'spotting', mood, symptoms, note: null });
+  return pushRecord(account, 'dayEntry', date, {
+    date,
+    flow: 'spotting',
+    mood,
+    symptoms,
+    note: null,
+  });
 }
 
 function formatStartDate(dayOffset: number): string {
-  return new Date(getDate(dayOffset)).toLocaleDateString('en-US', { dateStyle: 'medium', timeZone: 'UTC' });
+  return new Date(getDate(dayOffset)).toLocaleDateString('en-US', {
+    dateStyle: 'medium',
+    timeZone: 'UTC',
+  });
 }
 
-test('acceptance 9: the PDF of a premium user with 6 cycles lists 6 cycles and the disclaimer', async ({ openDevice }) => {
+test('acceptance 9: the PDF of a premium user with 6 cycles lists 6 cycles and the disclaimer', async ({
+  openDevice,
+}) => {
   const startOffsets = [-155, -127, -96, -69, -39, -10];
   const account = await createAccountWithPeriods(startOffsets, {}, { isPremium: true });
   const device = await openDevice(account, { locale: 'en-US' });
@@ -56,14 +76,29 @@ test('a usual 12-cycle report prints on two A4 pages', async ({ openDevice }) =>
 
   const pages = await printReport(device, 12);
 
-  expect(pages).toEqual([expect.stringContaining('Page 1 of 2'), expect.stringContaining('Page 2 of 2')]);
+  expect(pages).toEqual([
+    expect.stringContaining('Page 1 of 2'),
+    expect.stringContaining('Page 2 of 2'),
+  ]);
 });
 
-test('every page of a full report has the disclaimer on Letter at WebKit’s print scale', async ({ openDevice }) => {
+test('every page of a full report has the disclaimer on Letter at WebKit’s print scale', async ({
+  openDevice,
+}) => {
   const startOffsets = [-900, ...Array.from({ length: 10 }, (_value, index) => -10 - 29 * index)];
-  const account = await createAccountWithPeriods(startOffsets, {}, { isPremium: true, displayName: 'W'.repeat(30) });
+  const account = await createAccountWithPeriods(
+    startOffsets,
+    {},
+    { isPremium: true, displayName: 'W'.repeat(30) },
+  );
   const startDate = getDate(-930);
-  await pushRecord(account, 'cycle', startDate, { startDate, endDate: null, excluded: true, lengthConfirmed: false, loggedOn: startDate });
+  await pushRecord(account, 'cycle', startDate, {
+    startDate,
+    endDate: null,
+    excluded: true,
+    lengthConfirmed: false,
+    loggedOn: startDate,
+  });
   const symptoms = Array.from({ length: 42 }, (_value, index) =>
     createCustomSymptom(`${index} `.padEnd(MAX_CUSTOM_SYMPTOM_LENGTH, 'Wide ')),
   );

@@ -1,4 +1,11 @@
-import { addDays, calculateSum, summarizeCycles, type Cycle, type CycleSummary, type DayEntry } from '../src';
+import {
+  addDays,
+  calculateSum,
+  summarizeCycles,
+  type Cycle,
+  type CycleSummary,
+  type DayEntry,
+} from '../src';
 import { buildHistory } from './histories';
 
 /** Returns complete cycles of `cycleLengths` from 2026-01-01, then a current cycle on day 10. */
@@ -8,7 +15,11 @@ export function buildSummaries(cycleLengths: number[]): CycleSummary[] {
 }
 
 /** Returns one entry with `fields` on `cycleDay` of each of `cycles`. */
-export function buildCycleDayEntries(cycles: readonly Pick<Cycle, 'startDate'>[], cycleDay: number, fields: Partial<DayEntry>): DayEntry[] {
+export function buildCycleDayEntries(
+  cycles: readonly Pick<Cycle, 'startDate'>[],
+  cycleDay: number,
+  fields: Partial<DayEntry>,
+): DayEntry[] {
   return cycles.map(({ startDate }) => ({
     date: addDays(startDate, cycleDay - 1),
     flow: null,

@@ -30,7 +30,16 @@ interface PatternOptions {
   hideEstimatedPhases: boolean;
 }
 
-/** Returns the symptoms and moods that recur in a phase of `cycles`, most consistent first. */
+/** Orders by match count, with the most consistent pattern of each phase before all others. */
+function rankPatterns(patterns: readonly CyclePattern[]): CyclePattern[] {
+  const sortedPatterns = [...patterns].sort((left, right) => right.matchCount - left.matchCount);
+  const topPatterns = sortedPatterns.filter(
+    (pattern) => pattern === sortedPatterns.find(({ phase }) => phase === pattern.phase),
+  );
+  return [...topPatterns, ...sortedPatterns.filter((pattern) => !topPatterns.includes(pattern))];
+}
+
+/** Returns the symptoms and moods that recur in a phase of `cycles`. */
 export function findCyclePatterns(
   cycles: readonly CycleSummary[],
   entries: readonly DayEntry[],
@@ -80,7 +89,5 @@ export function findCyclePatterns(
       ...recurrence,
     })),
   );
-  return [...symptomPatterns, ...moodPatterns].sort(
-    (left, right) => right.matchCount - left.matchCount,
-  );
+  return rankPatterns([...symptomPatterns, ...moodPatterns]);
 }

@@ -10,7 +10,13 @@ it('has no statistics without cycles', () => {
 it('calculates the mean, range and sample standard deviation of complete cycles', () => {
   const { cycleLength } = calculateCycleStatistics(buildSummaries([28, 32, 30]));
 
-  expect(cycleLength).toEqual({ count: 3, mean: 30, minimum: 28, maximum: 32, standardDeviation: 2 });
+  expect(cycleLength).toEqual({
+    count: 3,
+    mean: 30,
+    minimum: 28,
+    maximum: 32,
+    standardDeviation: 2,
+  });
 });
 
 it('has no standard deviation for one length', () => {
@@ -22,7 +28,10 @@ it('ignores a 600-day interval', () => {
 });
 
 it('ignores the length and the period of an excluded cycle', () => {
-  const cycles = [{ ...buildCycle('2026-01-01', '2026-01-09'), excluded: true }, buildCycle('2026-02-01')];
+  const cycles = [
+    { ...buildCycle('2026-01-01', '2026-01-09'), excluded: true },
+    buildCycle('2026-02-01'),
+  ];
 
   const statistics = calculateCycleStatistics(summarizeCycles(cycles, '2026-02-02'));
 

@@ -11,7 +11,9 @@ it('counts the current cycle through today', () => {
 });
 
 it('puts a start that is after today on day 1', () => {
-  expect(summarizeCycles([buildCycle('2026-01-02')], '2026-01-01')).toMatchObject([{ dayCount: 1 }]);
+  expect(summarizeCycles([buildCycle('2026-01-02')], '2026-01-01')).toMatchObject([
+    { dayCount: 1 },
+  ]);
 });
 
 it.each([

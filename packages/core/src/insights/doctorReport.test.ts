@@ -15,7 +15,11 @@ it('returns null without cycles', () => {
 });
 
 it('lists every cycle, newest first, when fewer than cycleCount exist', () => {
-  expect(buildReport([])?.cycles.map((cycle) => cycle.startDate)).toEqual(['2026-11-01', '2026-10-02', '2026-09-03']);
+  expect(buildReport([])?.cycles.map((cycle) => cycle.startDate)).toEqual([
+    '2026-11-01',
+    '2026-10-02',
+    '2026-09-03',
+  ]);
 });
 
 it('counts the current cycle toward cycleCount', () => {
@@ -29,27 +33,45 @@ it('ignores entries before the first listed cycle', () => {
 });
 
 it('splits the days of a symptom by their position relative to the period', () => {
-  const entries = [1, 2, 10, 28].flatMap((cycleDay) => buildCycleDayEntries(CYCLES, cycleDay, { symptoms: ['cramps'] }));
+  const entries = [1, 2, 10, 28].flatMap((cycleDay) =>
+    buildCycleDayEntries(CYCLES, cycleDay, { symptoms: ['cramps'] }),
+  );
 
   expect(buildReport(entries)?.symptoms).toEqual([
-    { value: 'cramps', cycleCount: 3, dayCount: 11, beforePeriodDayCount: 2, duringPeriodDayCount: 6, otherDayCount: 3 },
+    {
+      value: 'cramps',
+      cycleCount: 3,
+      dayCount: 11,
+      beforePeriodDayCount: 2,
+      duringPeriodDayCount: 6,
+      otherDayCount: 3,
+    },
   ]);
 });
 
 it('orders moods by their day count', () => {
-  const entries = [...buildCycleDayEntries(CYCLES.slice(-1), 1, { mood: 'sad' }), ...buildCycleDayEntries(CYCLES, 2, { mood: 'calm' })];
+  const entries = [
+    ...buildCycleDayEntries(CYCLES.slice(-1), 1, { mood: 'sad' }),
+    ...buildCycleDayEntries(CYCLES, 2, { mood: 'calm' }),
+  ];
 
   expect(buildReport(entries)?.moods.map((mood) => mood.value)).toEqual(['calm', 'sad']);
 });
 
 it('omits the flow "none" from the timeline', () => {
-  const entries = [...buildCycleDayEntries(CYCLES, 2, { flow: 'heavy' }), ...buildCycleDayEntries(CYCLES, 3, { flow: 'none' })];
+  const entries = [
+    ...buildCycleDayEntries(CYCLES, 2, { flow: 'heavy' }),
+    ...buildCycleDayEntries(CYCLES, 3, { flow: 'none' }),
+  ];
 
   expect(buildReport(entries)?.cycles[0]?.flowDays).toEqual([{ cycleDay: 2, flow: 'heavy' }]);
 });
 
 it('counts heavy days', () => {
-  const entries = [...buildCycleDayEntries(CYCLES, 1, { flow: 'medium' }), ...buildCycleDayEntries(CYCLES, 2, { flow: 'heavy' })];
+  const entries = [
+    ...buildCycleDayEntries(CYCLES, 1, { flow: 'medium' }),
+    ...buildCycleDayEntries(CYCLES, 2, { flow: 'heavy' }),
+  ];
 
   expect(buildReport(entries)).toMatchObject({ heavyFlowDayCount: 3, flowDayCount: 6 });
 });

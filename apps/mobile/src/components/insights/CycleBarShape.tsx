@@ -34,8 +34,7 @@ export function CycleBarShape({ cycle, scaleDayCount, isSelected }: CycleBarShap
   return (
     <Svg width={BAR_WIDTH} height={height}>
       <Rect
-        x={outlineWidth / 2}
-        y={outlineWidth / 2}
+        transform={`translate(${outlineWidth / 2} ${outlineWidth / 2})`}
         width={BAR_WIDTH - outlineWidth}
         height={height - outlineWidth}
         rx={cornerRadius}
@@ -45,7 +44,7 @@ export function CycleBarShape({ cycle, scaleDayCount, isSelected }: CycleBarShap
         strokeWidth={outlineWidth}
       />
       <Rect
-        y={height - periodHeight}
+        transform={`translate(0 ${height - periodHeight})`}
         width={BAR_WIDTH}
         height={periodHeight}
         rx={cornerRadius}

@@ -1,5 +1,5 @@
 import type { CyclePattern, PatternPhase } from '@tidelle/core';
-import { useTranslation } from 'react-i18next';
+import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PHASE_COLORS, RADIUS } from '../../constants/theme';
@@ -17,18 +17,25 @@ const PHASE_ICONS: Record<PatternPhase, IconName> = {
 export function PatternRow({ pattern }: { pattern: CyclePattern }) {
   const { t } = useTranslation();
   const { kind, value, phase, cycleMatches, matchCount } = pattern;
+  const name = kind === 'mood' ? t(`dayLog.moods.${value}`).toLowerCase() : formatSymptom(value);
+  const timing = t(`insights.patterns.timings.${phase}`);
   const color = PHASE_COLORS[phase];
   return (
     <Row gap="md" align="flex-start">
       <IconTile icon={PHASE_ICONS[phase]} tone={phase} size={40} />
       <Column flex={1} gap="xs">
-        <Text variant="label">
-          {t(`insights.patterns.${kind}`, {
-            name: kind === 'mood' ? t(`dayLog.moods.${value}`).toLowerCase() : formatSymptom(value),
-            timing: t(`insights.patterns.timings.${phase}`),
-            matchCount,
-            cycleCount: cycleMatches.length,
-          })}
+        <Text variant="label" weight={500}>
+          <Trans
+            i18nKey={`insights.patterns.${kind}`}
+            values={{ timing, matchCount, cycleCount: cycleMatches.length }}
+            components={{
+              name: (
+                <Text variant="label" weight={800}>
+                  {name}
+                </Text>
+              ),
+            }}
+          />
         </Text>
         <Row gap="xs">
           {cycleMatches.map((isMatch, index) => (

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { buildTimelineLegend } from '../../services/report/flowTimeline';
 import type { ReportContent } from '../../services/report/reportContent';
 import { Card, Column, Row, SectionHeader, Text } from '../common';
@@ -10,7 +12,7 @@ const LEGEND_SAMPLE_WIDTH = 10;
 export function ReportCyclesCard({ content }: { content: ReportContent }) {
   const { t } = useTranslation();
   return (
-    <Card>
+    <Card style={styles.card}>
       <SectionHeader title={t('report.cycles.title')} detail={t('report.cycles.flow')} />
       {content.cycleRows.map(({ start, length, periodLength, timeline }) => (
         <Column key={start} accessible gap="xs">
@@ -48,3 +50,5 @@ export function ReportCyclesCard({ content }: { content: ReportContent }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: SPACING.lg } });

@@ -41,6 +41,11 @@ export function ReportSummaryCard({ content }: { content: ReportContent }) {
           </Column>
         ))}
       </Row>
+      {content.exclusionNotice !== null && (
+        <Text variant="caption" weight={600}>
+          {content.exclusionNotice}
+        </Text>
+      )}
     </Card>
   );
 }

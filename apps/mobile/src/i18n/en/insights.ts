@@ -34,8 +34,8 @@ export const insights = {
   },
   patterns: {
     title: 'Your patterns',
-    symptom: '{{name}} came {{timing}} in {{matchCount}} of your last {{cycleCount}} cycles',
-    mood: 'You felt {{name}} {{timing}} in {{matchCount}} of your last {{cycleCount}} cycles',
+    symptom: '<name/> came {{timing}} in {{matchCount}} of your last {{cycleCount}} cycles',
+    mood: 'You felt <name/> {{timing}} in {{matchCount}} of your last {{cycleCount}} cycles',
     timings: {
       menstruation: 'during your period',
       follicular: 'in your follicular phase',

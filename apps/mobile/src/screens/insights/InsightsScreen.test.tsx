@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { addDays, type DayEntry } from '@tidelle/core';
+import { addDays, createCustomSymptom, type DayEntry } from '@tidelle/core';
 
 import { launchApp, pressControl, type DeviceOptions } from '../../../test/TestDevice';
 
@@ -7,20 +7,33 @@ const HEADACHE_PATTERN = 'Headache came before your period in 4 of your last 5 c
 
 /** Returns 5-day periods that are 30 days apart, newest first from 2026-11-01. */
 function buildPeriods(periodCount: number): [string, string][] {
-  return Array.from({ length: periodCount }, (_value, index) => [addDays('2026-11-01', -30 * index), addDays('2026-11-05', -30 * index)]);
+  return Array.from({ length: periodCount }, (_value, index) => [
+    addDays('2026-11-01', -30 * index),
+    addDays('2026-11-05', -30 * index),
+  ]);
 }
 
 /** Returns an entry on `cycleDay` of each of the last 4 complete cycles. */
 function buildEntries(cycleDay: number, fields: Partial<DayEntry>): DayEntry[] {
   return buildPeriods(5)
     .slice(1)
-    .map(([startDate]) => ({ date: addDays(startDate, cycleDay - 1), flow: null, mood: null, symptoms: [], note: null, ...fields }));
+    .map(([startDate]) => ({
+      date: addDays(startDate, cycleDay - 1),
+      flow: null,
+      mood: null,
+      symptoms: [],
+      note: null,
+      ...fields,
+    }));
 }
 
 const PATTERN_OPTIONS: DeviceOptions = {
   periods: buildPeriods(6),
   seedRecords: (editor) =>
-    editor.saveRecords('dayEntry', [...buildEntries(29, { symptoms: ['headache'] }), ...buildEntries(15, { mood: 'happy' })]),
+    editor.saveRecords('dayEntry', [
+      ...buildEntries(29, { symptoms: ['headache'] }),
+      ...buildEntries(15, { mood: 'happy' }),
+    ]),
 };
 
 async function openInsights(options?: DeviceOptions) {
@@ -84,7 +97,10 @@ it('shows an empty state when nothing recurs', async () => {
   expect(await screen.findByText('No patterns yet')).toBeOnTheScreen();
 });
 
-it.each([HEADACHE_PATTERN, 'You felt happy on your estimated fertile days in 4 of your last 5 cycles'])('shows the pattern "%s"', async (sentence) => {
+it.each([
+  HEADACHE_PATTERN,
+  'You felt happy on your estimated fertile days in 4 of your last 5 cycles',
+])('shows the pattern "%s"', async (sentence) => {
   await openInsights(PATTERN_OPTIONS);
 
   expect(await screen.findByText(sentence)).toBeOnTheScreen();
@@ -101,9 +117,22 @@ it.each<[string, DeviceOptions]>([
   expect(screen.queryByText(/fertile/i)).not.toBeOnTheScreen();
 });
 
+it('shows a custom symptom as typed', async () => {
+  const symptoms = [createCustomSymptom('Sleep <5h & dreams')];
+  await openInsights({
+    periods: buildPeriods(6),
+    seedRecords: (editor) => editor.saveRecords('dayEntry', buildEntries(1, { symptoms })),
+  });
+
+  expect(await screen.findByText('Sleep <5h & dreams')).toBeOnTheScreen();
+});
+
 it('expands the list of patterns', async () => {
   const symptoms = ['cramps', 'acne', 'nausea', 'fatigue', 'bloating'];
-  await openInsights({ periods: buildPeriods(6), seedRecords: (editor) => editor.saveRecords('dayEntry', buildEntries(1, { symptoms })) });
+  await openInsights({
+    periods: buildPeriods(6),
+    seedRecords: (editor) => editor.saveRecords('dayEntry', buildEntries(1, { symptoms })),
+  });
 
   await pressControl('Show all 5');
 

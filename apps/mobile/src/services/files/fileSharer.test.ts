@@ -29,7 +29,9 @@ afterEach(() => fileSharer.deleteTemporaryFiles());
 it('shares a text file with its name and MIME type', async () => {
   await fileSharer.shareTextFile(TEXT_FILE);
 
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/export\.csv$/), { mimeType: 'text/csv' });
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/export\.csv$/), {
+    mimeType: 'text/csv',
+  });
 });
 
 it('replaces an earlier text file with the same name', async () => {
@@ -43,13 +45,20 @@ it('replaces an earlier text file with the same name', async () => {
 it('prints at the paper size with a fixed text zoom', async () => {
   await fileSharer.sharePdf(DOCUMENT);
 
-  expect(printToFileAsync).toHaveBeenLastCalledWith({ html: 'first', width: 595, height: 842, textZoom: 100 });
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    html: 'first',
+    width: 595,
+    height: 842,
+    textZoom: 100,
+  });
 });
 
 it('shares the PDF under fileName', async () => {
   await fileSharer.sharePdf(DOCUMENT);
 
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/report\.pdf$/), { mimeType: 'application/pdf' });
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/report\.pdf$/), {
+    mimeType: 'application/pdf',
+  });
 });
 
 it('replaces an earlier PDF with the same name', async () => {

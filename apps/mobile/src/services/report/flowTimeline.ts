@@ -1,18 +1,18 @@
 import { MAX_CYCLE_LENGTH, type ReportCycle } from '@tidelle/core';
 import { t } from 'i18next';
 
-export const TIMELINE_HEIGHT = 18;
+export const TIMELINE_HEIGHT = 21;
 
 const MIN_TIMELINE_DAYS = 30;
-const BASELINE_HEIGHT = 1;
+const BASELINE_HEIGHT = 3;
 const FLOW_LEVELS = ['spotting', 'light', 'medium', 'heavy'] as const;
 
 /** Size encodes the flow level, so the timeline is readable in greyscale. */
 const FLOW_MARK_SIZES = {
-  spotting: { width: 0.4, height: 3 },
-  light: { width: 0.76, height: 6 },
-  medium: { width: 0.76, height: 11 },
-  heavy: { width: 0.76, height: 17 },
+  spotting: { width: 0.4, height: 4 },
+  light: { width: 0.76, height: 7 },
+  medium: { width: 0.76, height: 12 },
+  heavy: { width: 0.76, height: 18 },
 };
 
 /** `x` and `width` are in days; `y` and `height` are in pixels. */

@@ -35,6 +35,8 @@ export interface ReportContent {
   subtitle: string;
   source: string;
   figures: ReportFigure[];
+  /** Names the lengths that `figures` ignores, so a reader does not overlook them. */
+  exclusionNotice: string | null;
   timelineDayCount: number;
   cycleRows: CycleRow[];
   cycleNotes: string[];
@@ -51,6 +53,14 @@ function buildCycleRow(cycle: ReportCycle, timelineDayCount: number): CycleRow {
       loggedPeriodLength === null ? t('report.cycles.noEnd') : formatDayCount(loggedPeriodLength),
     timeline: buildTimeline(cycle, timelineDayCount),
   };
+}
+
+function formatExclusionNotice(cycles: readonly ReportCycle[]): string | null {
+  const lengths = cycles
+    .filter((cycle) => !cycle.isCurrent && cycle.exclusion !== null)
+    .map((cycle) => cycle.dayCount);
+  if (lengths.length === 0) return null;
+  return t('report.figures.exclusions', { count: lengths.length, lengths: lengths.join(', ') });
 }
 
 function listCycleNotes(cycles: readonly ReportCycle[], timelineDayCount: number): string[] {
@@ -99,6 +109,7 @@ export function buildReportContent(
     subtitle: subtitleParts.filter(Boolean).join(' · '),
     source: t('report.document.source', { date: end }),
     figures: buildReportFigures(report),
+    exclusionNotice: formatExclusionNotice(cycles),
     timelineDayCount,
     cycleRows: cycles.map((cycle) => buildCycleRow(cycle, timelineDayCount)),
     cycleNotes: listCycleNotes(cycles, timelineDayCount),

@@ -30,14 +30,12 @@ function formatMean(
 ): Measurement | null {
   if (!lengths) return null;
   const { mean, count, minimum, maximum } = lengths;
-  const range =
+  const sampleSize = t(`report.${sample}Count`, { count });
+  const detail =
     minimum === maximum
-      ? t('report.figures.constant', { days: formatDayCount(minimum) })
-      : t('report.figures.range', { minimum, maximum });
-  return {
-    value: formatDayCount(mean),
-    detail: t(`report.figures.${sample}Sample`, { count, range }),
-  };
+      ? t('report.figures.sample', { sampleSize })
+      : t('report.figures.range', { minimum, maximum, sampleSize });
+  return { value: formatDayCount(mean), detail };
 }
 
 function formatVariation(standardDeviation: number | null = null): Measurement | null {

@@ -41,13 +41,21 @@ it('omits notes', () => {
 });
 
 it('marks an excluded cycle and explains the marker', () => {
-  expect(renderReport({ firstCycle: { excluded: true } })).toMatch(/30 days \*.*\* Not in the averages/s);
+  expect(renderReport({ firstCycle: { excluded: true } })).toMatch(
+    /30 days \*.*\* Not in the averages/s,
+  );
 });
 
 it('marks an out-of-range cycle and explains the marker', () => {
   const html = renderReport({ firstCycle: { startDate: '2026-08-01', endDate: null } });
 
   expect(html).toMatch(/92 days †.*† Not in the averages/s);
+});
+
+it('names the lengths that the averages ignore', () => {
+  expect(renderReport({ firstCycle: { excluded: true } })).toContain(
+    'leave out 1 cycle of 30 days',
+  );
 });
 
 it('states no length for a period without a logged end', () => {
@@ -63,7 +71,9 @@ it('has one page without symptoms and moods', () => {
 });
 
 it('keeps every symptom of a table that spans pages', () => {
-  const symptoms = Array.from({ length: 60 }, (_value, index) => createCustomSymptom(`Symptom ${index}`));
+  const symptoms = Array.from({ length: 60 }, (_value, index) =>
+    createCustomSymptom(`Symptom ${index}`),
+  );
 
   expect(renderReport({ entry: { symptoms } }).match(/<td>Symptom \d+/g)).toHaveLength(60);
 });

@@ -1,4 +1,4 @@
-import { THEMES } from '../../constants/theme';
+import { PHASE_COLORS, THEMES } from '../../constants/theme';
 import type { PaperSize } from '../files/fileSharer';
 import { TIMELINE_HEIGHT } from './flowTimeline';
 import { html, type Markup } from './markup';
@@ -87,8 +87,13 @@ export function renderStyles({ width, height }: PaperSize): Markup {
     .figures {
       display: grid;
       grid-template-columns: repeat(3, 1fr);
-      gap: 10px 16px;
-      margin-top: 12px;
+      gap: 8px;
+      margin: 14px 0 6px;
+    }
+    .figures div {
+      padding: 7px 12px;
+      border: 1px solid ${border};
+      border-radius: 8px;
     }
     .figures b {
       font-size: 19px;
@@ -121,7 +126,7 @@ export function renderStyles({ width, height }: PaperSize): Markup {
       text-anchor: middle;
     }
     .baseline {
-      fill: ${textMuted};
+      fill: ${PHASE_COLORS.luteal};
     }
     .period {
       fill: ${menstruation};
@@ -129,6 +134,9 @@ export function renderStyles({ width, height }: PaperSize): Markup {
     }
     .flow {
       fill: ${menstruation};
+    }
+    .cycles td {
+      height: 28px;
     }
     .legend {
       display: flex;
@@ -145,7 +153,7 @@ export function renderStyles({ width, height }: PaperSize): Markup {
       display: grid;
       grid-template-columns: repeat(2, minmax(0, 1fr));
       gap: 28px;
-      margin-top: 10px;
+      margin-top: 16px;
     }
     .highlights .row {
       padding: 3px 0;

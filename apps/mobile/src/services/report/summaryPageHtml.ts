@@ -33,7 +33,7 @@ function renderCycleTable({ cycleRows, timelineDayCount }: ReportContent): Marku
         <td>${renderTimeline(timeline)}</td>
       </tr>`,
   );
-  return html`<table>
+  return html`<table class="cycles">
     <tr>
       <th style="width: 16%">${t('report.cycles.start')}</th>
       <th style="width: 14%">${t('report.cycles.length')}</th>
@@ -74,6 +74,7 @@ export function renderSummaryPage(content: ReportContent): Markup {
   );
   return html`
     <div class="figures">${figures}</div>
+    <p><b>${content.exclusionNotice ?? ''}</b></p>
     ${renderCycleTable(content)}
     <div class="legend">${legend}</div>
     ${content.cycleNotes.map((note) => html`<small>${note}</small>`)}

@@ -1,4 +1,3 @@
-// SKELETON
 import { DataTransferScreen } from '../../screens/transfer/DataTransferScreen';
 import { ImportScreen } from '../../screens/transfer/ImportScreen';
 import { RootStack } from '../RootStack';

@@ -1,7 +1,9 @@
 import { createClient, type Client } from '@tidelle/api-client';
 import { isAxiosError } from 'axios';
+import { t } from 'i18next';
 
 import type { SessionManager } from '../auth/SessionManager';
+import { showToast } from '../feedback/toast';
 import { getApiError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 20_000;
@@ -23,10 +25,11 @@ export function createApiClient(baseURL: string, session: SessionManager): Clien
       isAxiosError(error) &&
       error.response?.status === 401 &&
       error.config?.headers.Authorization === `Bearer ${token}`;
-    if (isTokenRejected) {
-      await (getApiError(error).code === 'account_deleted'
-        ? session.eraseLocalData()
-        : session.discardToken());
+    if (isTokenRejected && getApiError(error).code === 'account_deleted') {
+      await session.eraseLocalData();
+      showToast({ message: t('errors.api.account_deleted'), kind: 'info' });
+    } else if (isTokenRejected) {
+      await session.discardToken();
     }
     throw error;
   });

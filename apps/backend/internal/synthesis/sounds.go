@@ -51,7 +51,7 @@ func addFire(m *mixer) {
 	m.addNoise(noiseBand{centerHz: newConstant(4800), quality: 1.2, gain: m.newRandomSpline(60).mapRange(0.005, 0.04)})
 	// A crackle is a cluster of clicks from one position.
 	for _, startSeconds := range m.sampleEventTimes(9) {
-		gain, pan := m.sampleLogUniform(0.1, 1), m.sampleUniform(-0.6, 0.6)
+		gain, pan := m.sampleLogUniform(0.2, 1.7), m.sampleUniform(-0.6, 0.6)
 		for range 1 + m.random.IntN(6) {
 			startSeconds += m.sampleLogUniform(0.002, 0.025)
 			m.addResonance(resonance{
@@ -83,7 +83,7 @@ func addWind(m *mixer) {
 func addCrickets(m *mixer) {
 	const pulseCount, pulseIntervalSeconds = 4, 0.028
 	breeze := m.newRandomSpline(8)
-	m.addNoise(noiseBand{centerHz: breeze.mapRange(180, 320), quality: 0.6, gain: breeze.mapRange(0.6, 0.9)})
+	m.addNoise(noiseBand{centerHz: breeze.mapRange(150, 260), quality: 1.1, gain: breeze.mapRange(0.2, 0.32)})
 	crickets := []struct {
 		frequencyHz, gain, pan float64
 		chirpCount             int

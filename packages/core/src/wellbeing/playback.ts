@@ -5,13 +5,13 @@ export type TrackAccess = 'playable' | 'locked' | 'needsConnection';
 interface TrackAccessInput {
   requiresPremium: boolean;
   isPremium: boolean;
-  isDownloaded: boolean;
+  isOnDevice: boolean;
   isOnline: boolean;
 }
 
 export function getTrackAccess(input: TrackAccessInput): TrackAccess {
   if (input.requiresPremium && !input.isPremium) return 'locked';
-  return input.isDownloaded || input.isOnline ? 'playable' : 'needsConnection';
+  return input.isOnDevice || input.isOnline ? 'playable' : 'needsConnection';
 }
 
 /**

@@ -1,0 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+
+import { THEMES } from '../../constants/theme';
+import { ThemeContext } from '../../hooks/useTheme';
+
+/** The players are dark in either app theme, because they are often used in bed. */
+export function DarkTheme({ children }: { children: ReactNode }) {
+  return (
+    <ThemeContext value={THEMES.dark}>
+      {useIsFocused() && <StatusBar style="light" />}
+      {children}
+    </ThemeContext>
+  );
+}

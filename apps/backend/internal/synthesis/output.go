@@ -29,13 +29,17 @@ var notesHzByCueName = map[string][]float64{
 // WriteMissingTracks writes each built-in track that lacks its audio or metadata file in
 // outputDirectory, and returns the number of tracks written.
 func WriteMissingTracks(outputDirectory string) (int, error) {
+	return writeMissingDefinitions(outputDirectory, library)
+}
+
+func writeMissingDefinitions(outputDirectory string, definitions []trackDefinition) (int, error) {
 	if err := os.MkdirAll(outputDirectory, 0o755); err != nil {
 		return 0, err
 	}
 	var group errgroup.Group
 	group.SetLimit(runtime.GOMAXPROCS(0))
 	trackCount := 0
-	for index, definition := range library {
+	for index, definition := range definitions {
 		basePath := filepath.Join(outputDirectory, definition.id)
 		if isExistingFile(basePath+audioExtension) && isExistingFile(basePath+media.MetadataExtension) {
 			continue

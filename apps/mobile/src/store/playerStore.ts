@@ -37,10 +37,6 @@ export function createPlayerStore() {
   }));
 }
 
-export function selectRemainingSeconds({ elapsedSeconds, endSeconds }: PlayerState): number {
-  return Math.round(endSeconds - elapsedSeconds);
-}
-
 /** Reports whether audio is playing or will play without another action. */
 export function selectIsActive({ status }: PlayerState): boolean {
   return status === 'loading' || status === 'buffering' || status === 'playing';

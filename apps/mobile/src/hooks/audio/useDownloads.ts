@@ -49,10 +49,11 @@ export function useRemoveDownloads() {
   const { requestConfirmation } = useDialog();
 
   async function removeDownloads(tracks: Track[]) {
+    const onlyTrack = tracks.length === 1 ? tracks[0] : undefined;
     const isConfirmed = await requestConfirmation({
       title:
-        tracks.length === 1
-          ? t('wellbeing.downloads.removeOneTitle', { title: tracks[0]?.title })
+        onlyTrack
+          ? t('wellbeing.downloads.removeOneTitle', { title: onlyTrack.title })
           : t('wellbeing.downloads.removeAllTitle'),
       message: t('wellbeing.downloads.removeMessage', { size: formatTotalSize(tracks) }),
       confirmLabel: t('wellbeing.downloads.removeConfirm'),

@@ -78,6 +78,13 @@ test('breathing', async ({ openDevice }) => {
   await device.captureScreen('breathing-finished');
 });
 
+test('locked tracks on a small phone', async ({ openDevice }) => {
+  const device = await openDevice(await createAccount(), SMALL_PHONE);
+  await device.tapControl('Wellbeing', 'tab');
+  await device.getControl(/^Daydream/).scrollIntoViewIfNeeded();
+  await device.captureScreen('wellbeing-locked-small');
+});
+
 test('wellbeing on a small phone', async ({ openDevice }) => {
   const device = await openDevice(await createAccount({ isPremium: true }), SMALL_PHONE);
   await device.tapControl('Wellbeing', 'tab');

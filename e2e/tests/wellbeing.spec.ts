@@ -29,7 +29,7 @@ test('a subscriber plays a premium track without downloading it', async ({ openD
   const device = await openDevice(await createAccount({ isPremium: true }));
   await device.tapControl('Wellbeing', 'tab');
 
-  await device.tapControl(/^Embers/);
+  await device.tapControl('Embers, Rest, 20 min');
 
   await device.expectText(THREE_OR_MORE_SECONDS);
 });

@@ -1,6 +1,10 @@
 import type { Track } from '@tidelle/api-client';
 
-import type { AudioDirectory, AudioFileRequest, AudioFiles } from '../src/services/audio/audioFiles';
+import type {
+  AudioDirectory,
+  AudioFileRequest,
+  AudioFiles,
+} from '../src/services/audio/audioFiles';
 
 export const RAIN_TRACK: Track = {
   id: 'night-rain',

@@ -3,7 +3,10 @@ import { useState } from 'react';
 
 const LOOP_SECONDS = 30;
 
-type StatusEvent = Pick<AudioStatus, 'currentTime' | 'duration' | 'playing' | 'isBuffering' | 'error'>;
+type StatusEvent = Pick<
+  AudioStatus,
+  'currentTime' | 'duration' | 'playing' | 'isBuffering' | 'error'
+>;
 
 /** The part of `AudioPlayer` that the app uses. Time passes only through `advancePlayback`. */
 class MockAudioPlayer {

@@ -2,13 +2,7 @@ import type { Track } from '@tidelle/api-client';
 import { createStore } from 'zustand';
 
 export type PlaybackStatus =
-  | 'idle'
-  | 'loading'
-  | 'buffering'
-  | 'playing'
-  | 'paused'
-  | 'finished'
-  | 'failed';
+  'idle' | 'loading' | 'buffering' | 'playing' | 'paused' | 'finished' | 'failed';
 
 export interface PlayerState {
   /** `null` exactly when `status` is `idle`. */

@@ -1,6 +1,16 @@
-import { calculateFadeVolume, calculatePlaybackEnd, getTrackAccess, measureLoopAdvance } from './playback';
+import {
+  calculateFadeVolume,
+  calculatePlaybackEnd,
+  getTrackAccess,
+  measureLoopAdvance,
+} from './playback';
 
-const OFFLINE_FREE_TRACK = { requiresPremium: false, isPremium: false, isOnDevice: false, isOnline: false };
+const OFFLINE_FREE_TRACK = {
+  requiresPremium: false,
+  isPremium: false,
+  isOnDevice: false,
+  isOnline: false,
+};
 
 it('needs a connection for a track that is not on the device', () => {
   expect(getTrackAccess(OFFLINE_FREE_TRACK)).toBe('needsConnection');
@@ -11,7 +21,9 @@ it('allows a track on the device while offline', () => {
 });
 
 it('locks a premium track on the device without premium', () => {
-  expect(getTrackAccess({ ...OFFLINE_FREE_TRACK, isOnDevice: true, requiresPremium: true })).toBe('locked');
+  expect(getTrackAccess({ ...OFFLINE_FREE_TRACK, isOnDevice: true, requiresPremium: true })).toBe(
+    'locked',
+  );
 });
 
 it('measures an advance across the loop point', () => {

@@ -34,7 +34,7 @@ export function BreathingCard() {
   return (
     <LinearGradient
       colors={BRAND_GRADIENT}
-      locations={[0, 0.6, 1]}
+      locations={[0, 0.7, 1]}
       start={{ x: 0.25, y: 0 }}
       end={{ x: 0.85, y: 1.3 }}
       style={styles.card}
@@ -42,7 +42,14 @@ export function BreathingCard() {
       <View style={styles.rings}>
         <Svg width={190} height={190}>
           {RING_RADII.map((radius) => (
-            <Circle key={radius} cx={95} cy={95} r={radius} fill={THEMES.light.colors.onBrand} opacity={0.12} />
+            <Circle
+              key={radius}
+              cx={95}
+              cy={95}
+              r={radius}
+              fill={THEMES.light.colors.onBrand}
+              opacity={0.1}
+            />
           ))}
         </Svg>
       </View>

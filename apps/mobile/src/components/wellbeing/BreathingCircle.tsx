@@ -12,12 +12,13 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { BRAND_GRADIENT, RADIUS, SPACING } from '../../constants/theme';
+import { RADIUS, SPACING } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { Column, Text } from '../common';
+import { BREATHING_GRADIENT } from './artworks';
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.42;
-const EMPTY_HALO_SCALE = 0.64;
+const EMPTY_HALO_SCALE = 0.7;
 const EMPTY_CORE_SCALE = 0.8;
 const MIN_LARGE_TEXT_DIAMETER = 300;
 
@@ -53,25 +54,40 @@ export function BreathingCircle({ position, isPaused }: BreathingCircleProps) {
   }));
 
   return (
-    <Column accessible align="center" justify="center" style={{ width: diameter, height: diameter }}>
+    <Column
+      accessible
+      align="center"
+      justify="center"
+      style={{ width: diameter, height: diameter }}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, haloStyle]}>
         <View style={[styles.circle, styles.outerHalo]} />
         <View style={[styles.circle, styles.innerHalo]} />
       </Animated.View>
       <Animated.View style={[StyleSheet.absoluteFill, coreStyle]}>
         <LinearGradient
-          colors={BRAND_GRADIENT}
-          locations={[0, 0.3, 1]}
-          start={{ x: 0, y: -0.3 }}
-          end={{ x: 0.9, y: 1.1 }}
+          colors={BREATHING_GRADIENT}
+          start={{ x: 0.2, y: 0 }}
+          end={{ x: 0.8, y: 1 }}
           style={[styles.circle, styles.core]}
         />
       </Animated.View>
-      <Text variant={isLarge ? 'subtitle' : 'body'} weight={800} color="onBrand" maxFontSizeMultiplier={1.2}>
-        {isPaused ? t('wellbeing.breathing.paused') : t(`wellbeing.breathing.instructions.${step.action}`)}
+      <Text
+        variant={isLarge ? 'title' : 'heading'}
+        weight={800}
+        color="onBrand"
+        maxFontSizeMultiplier={1.1}
+      >
+        {isPaused
+          ? t('wellbeing.breathing.paused')
+          : t(`wellbeing.breathing.instructions.${step.action}`)}
       </Text>
       {!isPaused && (
-        <Text variant={isLarge ? 'display' : 'headline'} color="onBrand" maxFontSizeMultiplier={1.2}>
+        <Text
+          variant={isLarge ? 'display' : 'headline'}
+          color="onBrand"
+          maxFontSizeMultiplier={1.2}
+        >
           {stepSecondsLeft}
         </Text>
       )}
@@ -82,6 +98,6 @@ export function BreathingCircle({ position, isPaused }: BreathingCircleProps) {
 const useStyles = createStyles(({ colors }) => ({
   circle: { position: 'absolute', borderRadius: RADIUS.pill, overflow: 'hidden' },
   outerHalo: { inset: 0, opacity: 0.1, backgroundColor: colors.primary },
-  innerHalo: { inset: '9.5%', opacity: 0.2, backgroundColor: colors.primary },
-  core: { inset: '19%' },
+  innerHalo: { inset: '9%', opacity: 0.2, backgroundColor: colors.primary },
+  core: { inset: '17.5%' },
 }));

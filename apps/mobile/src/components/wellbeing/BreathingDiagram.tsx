@@ -30,14 +30,25 @@ export function BreathingDiagram({ plan }: { plan: BreathingPlan }) {
   const curvePath = buildCurvePath(plan);
   return (
     <Column accessible gap="sm">
-      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="none">
+      <Svg
+        width="100%"
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+        preserveAspectRatio="none"
+      >
         <Defs>
           <LinearGradient id="breathFill" x1={0} y1={0} x2={0} y2={1}>
             <Stop offset={0} stopColor={primary} stopOpacity={0.45} />
             <Stop offset={1} stopColor={primary} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Path d={curvePath} fill="url(#breathFill)" stroke={primary} strokeWidth={3} strokeLinecap="round" />
+        <Path
+          d={curvePath}
+          fill="url(#breathFill)"
+          stroke={primary}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
       </Svg>
       <Row>
         {plan.steps.map(({ action, seconds }, index) => (

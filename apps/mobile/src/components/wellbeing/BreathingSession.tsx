@@ -41,9 +41,14 @@ export function BreathingSession({ plan, settings, onRepeat }: BreathingSessionP
         <BreathingSteps steps={plan.steps} activeIndex={position.stepIndex} />
       </Column>
       <Column gap="md" align="center" style={styles.controls}>
-        <ProgressBar label={t('wellbeing.breathing.progress')} progress={elapsedSeconds / plan.totalSeconds} />
+        <ProgressBar
+          label={t('wellbeing.breathing.progress')}
+          progress={elapsedSeconds / plan.totalSeconds}
+        />
         <Text variant="label" color="textMuted" style={styles.time}>
-          {t('wellbeing.timeLeft', { time: formatClockDuration(plan.totalSeconds - elapsedSeconds) })}
+          {t('wellbeing.timeLeft', {
+            time: formatClockDuration(plan.totalSeconds - elapsedSeconds),
+          })}
         </Text>
         <TransportButton
           icon={isPaused ? 'play' : 'pause'}

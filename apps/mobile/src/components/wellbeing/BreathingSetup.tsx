@@ -20,11 +20,21 @@ interface BreathingSetupProps {
   onSettingsChange: (changes: Partial<BreathingSettings>) => void;
 }
 
-export function BreathingSetup({ pattern, settings, onPatternChange, onSettingsChange }: BreathingSetupProps) {
+export function BreathingSetup({
+  pattern,
+  settings,
+  onPatternChange,
+  onSettingsChange,
+}: BreathingSetupProps) {
   const { t } = useTranslation();
   return (
     <>
-      <Row role="radiogroup" aria-label={t('wellbeing.breathing.patternChoice')} justify="center" wrap>
+      <Row
+        role="radiogroup"
+        aria-label={t('wellbeing.breathing.patternChoice')}
+        justify="center"
+        wrap
+      >
         {BREATHING_PATTERNS.map((option) => (
           <Chip
             key={option}

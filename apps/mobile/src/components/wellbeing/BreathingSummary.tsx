@@ -22,7 +22,10 @@ export function BreathingSummary({ plan, onRepeat }: BreathingSummaryProps) {
         message={t('wellbeing.breathing.finishMessage')}
       />
       <Row gap="md" wrap>
-        <StatCard value={formatClockDuration(plan.totalSeconds)} label={t('wellbeing.breathing.finishTime')} />
+        <StatCard
+          value={formatClockDuration(plan.totalSeconds)}
+          label={t('wellbeing.breathing.finishTime')}
+        />
         <StatCard value={plan.breathCount} label={t('wellbeing.breathing.finishBreaths')} />
       </Row>
       <Column gap="xs">

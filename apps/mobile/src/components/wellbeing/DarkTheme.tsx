@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -10,7 +11,8 @@ export function DarkTheme({ children }: { children: ReactNode }) {
   return (
     <ThemeContext value={THEMES.dark}>
       {useIsFocused() && <StatusBar style="light" />}
-      {children}
+      {/* A sheet takes the theme of its provider. */}
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
     </ThemeContext>
   );
 }

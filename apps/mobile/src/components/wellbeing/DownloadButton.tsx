@@ -1,10 +1,14 @@
 import type { Track } from '@tidelle/api-client';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Circle, Rect, Svg } from 'react-native-svg';
+import { Circle, Path, Svg } from 'react-native-svg';
 
 import { MIN_TOUCH_SIZE } from '../../constants/theme';
-import { useDownloadStatus, useRemoveDownloads, useStartDownload } from '../../hooks/audio/useDownloads';
+import {
+  useDownloadStatus,
+  useRemoveDownloads,
+  useStartDownload,
+} from '../../hooks/audio/useDownloads';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -26,7 +30,7 @@ function ProgressRing({ progress }: { progress: number }) {
         strokeDasharray={[progress * RING_LENGTH, RING_LENGTH]}
         transform="rotate(-90 12 12)"
       />
-      <Rect x={8.5} y={8.5} width={7} height={7} rx={1.5} fill={colors.primary} />
+      <Path d="M8.5 8.5h7v7h-7z" fill={colors.primary} />
     </Svg>
   );
 }

@@ -30,13 +30,23 @@ function PlayerBar({ track }: { track: Track }) {
           <Text variant="label" weight={700} numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {track.title}
           </Text>
-          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.caption}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            style={styles.caption}
+          >
             {caption}
           </Text>
         </Column>
       </Touchable>
       {isLoading ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={THEMES.dark.colors.text} style={styles.spinner} />
+        <ActivityIndicator
+          aria-label={t('common.loading')}
+          color={THEMES.dark.colors.text}
+          style={styles.spinner}
+        />
       ) : (
         <IconButton plain {...control} />
       )}
@@ -67,7 +77,13 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
     backgroundColor: THEMES.dark.colors.surfaceMuted,
   },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.sm },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.sm,
+  },
   caption: { fontVariant: ['tabular-nums'] },
   spinner: { width: MIN_TOUCH_SIZE },
 });

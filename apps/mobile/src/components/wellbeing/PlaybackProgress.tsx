@@ -9,7 +9,9 @@ import { Column, ProgressBar, Row, Text } from '../common';
 /** The listening time, or the reason for a failure. */
 export function PlaybackProgress() {
   const { t } = useTranslation();
-  const { status, error, elapsedSeconds, endSeconds } = usePlayerState((state) => state);
+  const { status, error, loadProgress, elapsedSeconds, endSeconds } = usePlayerState(
+    (state) => state,
+  );
   const caption = usePlaybackCaption();
 
   if (status === 'failed') {
@@ -21,7 +23,14 @@ export function PlaybackProgress() {
   }
   return (
     <Column gap="sm">
-      <ProgressBar label={t('wellbeing.player.progress')} progress={elapsedSeconds / endSeconds} />
+      {status === 'loading' ? (
+        <ProgressBar label={t('common.loading')} progress={loadProgress} />
+      ) : (
+        <ProgressBar
+          label={t('wellbeing.player.progress')}
+          progress={elapsedSeconds / endSeconds}
+        />
+      )}
       <Row justify="space-between">
         <Text variant="label" color="textMuted" style={styles.time}>
           {formatClockDuration(Math.floor(elapsedSeconds))}

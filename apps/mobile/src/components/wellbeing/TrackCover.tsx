@@ -19,7 +19,10 @@ const INACTIVE_SCALE = 0.9;
 export function TrackCover({ track }: { track: Track }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const size = Math.max(MIN_ARTWORK_SIZE, Math.min(width - 2 * SPACING.xxl, height - RESERVED_HEIGHT));
+  const size = Math.max(
+    MIN_ARTWORK_SIZE,
+    Math.min(width - 2 * SPACING.xxl, height - RESERVED_HEIGHT),
+  );
   const sleepTimerMinutes = usePlayerState((state) => state.sleepTimerMinutes);
   const scale = usePlayerState(selectIsActive) ? 1 : INACTIVE_SCALE;
   const artworkStyle = useAnimatedStyle(() => ({
@@ -43,7 +46,9 @@ export function TrackCover({ track }: { track: Track }) {
           {sleepTimerMinutes !== null && (
             <Badge
               icon="moon"
-              label={t('wellbeing.sleepTimer.active', { duration: formatDuration(sleepTimerMinutes * 60) })}
+              label={t('wellbeing.sleepTimer.active', {
+                duration: formatDuration(sleepTimerMinutes * 60),
+              })}
             />
           )}
         </Row>

@@ -5,6 +5,8 @@ interface Artwork {
   gradient: readonly [dark: string, light: string];
 }
 
+export const BREATHING_GRADIENT = ['#665CF8', '#C24C80'] as const;
+
 const DEFAULT_ARTWORK: Artwork = { icon: 'musical-notes', gradient: ['#3B32B8', '#8B84FF'] };
 
 const ARTWORK_BY_NAME: Partial<Record<string, Artwork>> = {

@@ -1,10 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { LocalValue } from '../../database/localValues';
-import { saveLocalValue } from '../../runtime/localQuery';
-import { useRuntime } from '../../runtime/RuntimeContext';
-import { useLocalValue } from '../useLocalQuery';
+import { useLocalValue, useSaveLocalValue } from '../useLocalQuery';
 
 export interface BreathingSettings {
   minutes: number;
@@ -18,14 +15,11 @@ const BREATHING_SETTINGS: LocalValue<BreathingSettings> = {
 };
 
 export function useBreathingSettings() {
-  const runtime = useRuntime();
   const storedSettings = useLocalValue(BREATHING_SETTINGS).data;
   // Edits apply before they are stored, so that rapid presses on the stepper all count.
   const [editedSettings, setEditedSettings] = useState<BreathingSettings>();
   const settings = editedSettings ?? storedSettings ?? BREATHING_SETTINGS.defaultValue;
-  const saveMutation = useMutation({
-    mutationFn: (value: BreathingSettings) => saveLocalValue(runtime, BREATHING_SETTINGS, value),
-  });
+  const saveMutation = useSaveLocalValue(BREATHING_SETTINGS);
 
   function updateSettings(changes: Partial<BreathingSettings>) {
     const newSettings = { ...settings, ...changes };

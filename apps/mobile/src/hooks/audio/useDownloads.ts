@@ -35,7 +35,8 @@ export function useStartDownload() {
     downloads.downloadTrack(track).catch((error: unknown) =>
       showToast({
         kind: 'error',
-        message: getAccessErrorMessage(error) ?? t('wellbeing.downloads.failed', { title: track.title }),
+        message:
+          getAccessErrorMessage(error) ?? t('wellbeing.downloads.failed', { title: track.title }),
         action: { label: t('wellbeing.downloads.retry'), onPress: () => startDownload(track) },
       }),
     );
@@ -51,10 +52,9 @@ export function useRemoveDownloads() {
   async function removeDownloads(tracks: Track[]) {
     const onlyTrack = tracks.length === 1 ? tracks[0] : undefined;
     const isConfirmed = await requestConfirmation({
-      title:
-        onlyTrack
-          ? t('wellbeing.downloads.removeOneTitle', { title: onlyTrack.title })
-          : t('wellbeing.downloads.removeAllTitle'),
+      title: onlyTrack
+        ? t('wellbeing.downloads.removeOneTitle', { title: onlyTrack.title })
+        : t('wellbeing.downloads.removeAllTitle'),
       message: t('wellbeing.downloads.removeMessage', { size: formatTotalSize(tracks) }),
       confirmLabel: t('wellbeing.downloads.removeConfirm'),
       isDestructive: true,

@@ -18,7 +18,9 @@ export function useOpenTrack(track: Track) {
   const { player } = useRuntime();
   const requirePremium = usePremiumGate();
   const { isDownloaded } = useDownloadStatus(track.id);
-  const isInPlayer = usePlayerState((state) => state.track?.id === track.id && state.status !== 'failed');
+  const isInPlayer = usePlayerState(
+    (state) => state.track?.id === track.id && state.status !== 'failed',
+  );
   const access = getTrackAccess({
     requiresPremium: track.premium,
     isPremium: useIsPremium(),

@@ -39,7 +39,9 @@ export function usePlaybackCaption(): string {
       case 'failed':
         return t('wellbeing.player.failedShort');
       default:
-        return t('wellbeing.timeLeft', { time: formatClockDuration(Math.ceil(endSeconds - elapsedSeconds)) });
+        return t('wellbeing.timeLeft', {
+          time: formatClockDuration(Math.ceil(endSeconds - elapsedSeconds)),
+        });
     }
   });
 }

@@ -67,7 +67,9 @@ it('announces each step to a screen reader', async () => {
 
   advanceClock(device, 4);
 
-  await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Hold for 7'));
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Hold for 7'),
+  );
 });
 
 it('keeps the screen awake', async () => {

@@ -18,7 +18,9 @@ export function BreathingScreen({ navigation, route }: ScreenProps<'Breathing'>)
   const header = (
     <ScreenHeader
       leading="close"
-      title={t('wellbeing.breathing.title', { name: t(`wellbeing.breathing.patterns.${pattern}.name`) })}
+      title={t('wellbeing.breathing.title', {
+        name: t(`wellbeing.breathing.patterns.${pattern}.name`),
+      })}
       trailing={
         hasStarted && (
           <IconButton
@@ -31,7 +33,11 @@ export function BreathingScreen({ navigation, route }: ScreenProps<'Breathing'>)
     />
   );
   const footer = !hasStarted && (
-    <Button icon="play" label={t('wellbeing.breathing.start')} onPress={() => setHasStarted(true)} />
+    <Button
+      icon="play"
+      label={t('wellbeing.breathing.start')}
+      onPress={() => setHasStarted(true)}
+    />
   );
 
   return (

@@ -14,7 +14,11 @@ import {
   Text,
 } from '../../components/common';
 import { TrackRow } from '../../components/wellbeing/TrackRow';
-import { useDownloadedTracks, useDownloadRefresh, useRemoveDownloads } from '../../hooks/audio/useDownloads';
+import {
+  useDownloadedTracks,
+  useDownloadRefresh,
+  useRemoveDownloads,
+} from '../../hooks/audio/useDownloads';
 import { formatTotalSize } from '../../i18n/audioFormatters';
 import type { ScreenProps } from '../../navigation/RootStack';
 

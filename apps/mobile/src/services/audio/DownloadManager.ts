@@ -108,7 +108,13 @@ export class DownloadManager {
     const url = `${String(this.api.getConfig().baseURL)}/tracks/${id}/file`;
     const headers = { Authorization: `Bearer ${this.session.store.getState().token ?? ''}` };
     try {
-      return await this.files.fetchFile(directory, { url, headers, fileName, sizeBytes, ...options });
+      return await this.files.fetchFile(directory, {
+        url,
+        headers,
+        fileName,
+        sizeBytes,
+        ...options,
+      });
     } catch (error) {
       // The API client distinguishes an expired session from a deleted account, and ends either.
       if (error instanceof AudioHttpError && error.status === 401)

@@ -3,7 +3,11 @@ import '../../i18n';
 import type { Track } from '@tidelle/api-client';
 
 import { RAIN_TRACK, TIDE_TRACK } from '../../../test/audio';
-import { createAudioPlayer, getLatestAudioPlayer, setAudioModeAsync } from '../../../test/expoAudioMock';
+import {
+  createAudioPlayer,
+  getLatestAudioPlayer,
+  setAudioModeAsync,
+} from '../../../test/expoAudioMock';
 import { TrackPlayer } from './TrackPlayer';
 
 function createPlayer() {
@@ -43,7 +47,11 @@ it('uses one native player for every track', async () => {
 
   await player.playTrack(TIDE_TRACK);
 
-  expect(nativePlayer).toMatchObject({ source: { uri: TIDE_TRACK.fileName }, loop: true, paused: false });
+  expect(nativePlayer).toMatchObject({
+    source: { uri: TIDE_TRACK.fileName },
+    loop: true,
+    paused: false,
+  });
 });
 
 it('accumulates playing time across repetitions of the loop', async () => {

@@ -26,7 +26,11 @@ export class TrackPlayer {
   async playTrack(track: Track): Promise<void> {
     const { track: currentTrack, status } = this.store.getState();
     if (currentTrack?.id !== track.id || status === 'finished') {
-      this.store.setState({ elapsedSeconds: 0, endSeconds: track.durationSec, sleepTimerMinutes: null });
+      this.store.setState({
+        elapsedSeconds: 0,
+        endSeconds: track.durationSec,
+        sleepTimerMinutes: null,
+      });
       await this.loadTrack(track);
     } else if (status === 'failed') {
       await this.loadTrack(track);
@@ -108,7 +112,11 @@ export class TrackPlayer {
     const { endSeconds } = this.store.getState();
     const elapsedSeconds = this.advancePosition(event);
     if (elapsedSeconds >= endSeconds) {
-      this.store.setState({ status: 'finished', elapsedSeconds: endSeconds, sleepTimerMinutes: null });
+      this.store.setState({
+        status: 'finished',
+        elapsedSeconds: endSeconds,
+        sleepTimerMinutes: null,
+      });
       this.unloadTrack();
       return;
     }
@@ -126,7 +134,8 @@ export class TrackPlayer {
   }
 
   private deriveStatus(player: AudioPlayer, event: AudioStatus): PlaybackStatus {
-    if (event.isBuffering) return this.store.getState().status === 'paused' ? 'paused' : 'buffering';
+    if (event.isBuffering)
+      return this.store.getState().status === 'paused' ? 'paused' : 'buffering';
     // `event.playing` is also false between a play request and the first audible frame.
     return event.playing || !player.paused ? 'playing' : 'paused';
   }

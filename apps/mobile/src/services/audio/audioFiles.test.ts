@@ -13,13 +13,15 @@ const request: AudioFileRequest = {
 };
 
 function mockDownload(content: string, error?: Error) {
-  return jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination, options) => {
-    const file = new File(destination.uri);
-    await file.write(content);
-    options?.onProgress?.({ bytesWritten: 1, totalBytes: -1 });
-    if (error) throw error;
-    return file;
-  });
+  return jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockImplementation(async (_url, destination, options) => {
+      const file = new File(destination.uri);
+      await file.write(content);
+      options?.onProgress?.({ bytesWritten: 1, totalBytes: -1 });
+      if (error) throw error;
+      return file;
+    });
 }
 
 async function expectNoFiles() {
@@ -43,7 +45,10 @@ it('passes the headers and the abort signal to the download', async () => {
 
   await audioFiles.fetchFile('downloads', request);
 
-  expect(downloadSpy.mock.lastCall?.[2]).toMatchObject({ headers: request.headers, signal: request.signal });
+  expect(downloadSpy.mock.lastCall?.[2]).toMatchObject({
+    headers: request.headers,
+    signal: request.signal,
+  });
 });
 
 it('reports progress without a Content-Length header', async () => {

@@ -3,7 +3,13 @@ import { z } from 'zod';
 
 import { MAX_TYPICAL_CYCLE_LENGTH, MIN_CYCLE_LENGTH } from '../cycles';
 import { FLOWS, MAX_NOTE_LENGTH, MAX_SYMPTOM_COUNT, MOODS } from '../dayEntries/dayEntry';
-import { HABIT_CHECK_ID, SKIP_CHECK_ID } from '../habits';
+import {
+  ACHIEVEMENT_CODES,
+  HABIT_CHECK_ID,
+  MAX_HABIT_STEP_COUNT,
+  MAX_HABIT_TEXT_LENGTH,
+  SKIP_CHECK_ID,
+} from '../habits';
 import { PAUSE_REASONS } from '../profile/profile';
 import { countCodePoints } from '../text/text';
 
@@ -52,17 +58,19 @@ export const dayEntrySchema = z.object({
   note: createTextSchema(MAX_NOTE_LENGTH).nullable(),
 });
 
+const habitTextSchema = createTextSchema(MAX_HABIT_TEXT_LENGTH).min(1);
+
 const scheduleSchema = z.object({
   effectiveFrom: dateSchema,
   weekdays: z.array(weekdaySchema).min(1).max(7),
   phases: z.array(phaseSchema).max(6),
-  steps: z.array(z.object({ id: uuidSchema, title: createTextSchema(60).min(1) })).max(10),
+  steps: z.array(z.object({ id: uuidSchema, title: habitTextSchema })).max(MAX_HABIT_STEP_COUNT),
   archived: z.boolean(),
 });
 
 export const habitSchema = z.object({
   id: uuidSchema,
-  name: createTextSchema(60).min(1),
+  name: habitTextSchema,
   emoji: createTextSchema(16).min(1),
   color: z.string().regex(/^#[\da-f]{6}$/i),
   reminderTime: z.iso.time({ precision: -1 }).nullable(),
@@ -78,7 +86,7 @@ export const habitCheckSchema = z.object({
 });
 
 export const achievementSchema = z.object({
-  code: z.enum(['first_log', 'streak_7', 'streak_30', 'cycles_3', 'checks_100']),
+  code: z.enum(ACHIEVEMENT_CODES),
   earnedAt: instantSchema,
 });
 

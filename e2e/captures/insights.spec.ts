@@ -17,6 +17,8 @@ test('Insights and the doctor report', async ({ openDevice }) => {
   await device.tapControl('Insights');
   await device.expectText('Your patterns');
   await device.captureScreen('insights-default');
+  await device.tapControl(/-day cycle/, 'radio');
+  await device.captureScreen('insights-oldest-cycle');
   await scrollToHeading(device, 'Your patterns');
   await device.captureScreen('insights-patterns');
   await device.page.mouse.wheel(0, 2000);
@@ -53,6 +55,14 @@ for (const [state, startOffsets] of Object.entries(START_OFFSETS_BY_STATE)) {
     await device.captureScreen(`report-${state}`);
   });
 }
+
+test('Insights while the period is late', async ({ openDevice }) => {
+  const device = await openDevice(await createAccount({ cycleDay: 36, habitCount: 2 }));
+  await device.tapControl('Insights');
+  await device.captureScreen('insights-late');
+  await scrollToHeading(device, 'Your patterns');
+  await device.captureScreen('insights-late-patterns');
+});
 
 test('120 cycles on a small phone', async ({ openDevice }) => {
   const device = await openDevice(await createAccount({ cycleCount: 120 }), SMALL_PHONE);

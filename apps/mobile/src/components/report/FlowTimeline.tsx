@@ -1,8 +1,13 @@
 import { Rect, Svg } from 'react-native-svg';
 
 import { PHASE_COLORS } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
 import { TIMELINE_HEIGHT, type Timeline } from '../../services/report/flowTimeline';
+
+const FILLS = {
+  baseline: { fill: PHASE_COLORS.luteal },
+  period: { fill: PHASE_COLORS.menstruation, fillOpacity: 0.28 },
+  flow: { fill: PHASE_COLORS.menstruation },
+};
 
 interface FlowTimelineProps {
   timeline: Timeline;
@@ -11,12 +16,6 @@ interface FlowTimelineProps {
 }
 
 export function FlowTimeline({ timeline, width }: FlowTimelineProps) {
-  const { colors } = useTheme();
-  const fills = {
-    baseline: PHASE_COLORS.luteal,
-    period: colors.menstruationTint,
-    flow: PHASE_COLORS.menstruation,
-  };
   return (
     <Svg
       width={width ?? '100%'}
@@ -25,7 +24,7 @@ export function FlowTimeline({ timeline, width }: FlowTimelineProps) {
       preserveAspectRatio="none"
     >
       {timeline.rectangles.map(({ kind, ...bounds }, index) => (
-        <Rect key={index} {...bounds} fill={fills[kind]} />
+        <Rect key={index} {...bounds} {...FILLS[kind]} />
       ))}
     </Svg>
   );

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
 
-/** Deletes generated reports and exports at launch and at sign-out. */
+/** Deletes cached reports, exports and import copies at launch and at sign-out. */
 export function useTemporaryFileCleanup(): void {
   const { fileSharer, session } = useRuntime();
 

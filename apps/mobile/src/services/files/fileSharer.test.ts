@@ -11,13 +11,12 @@ const TEXT_FILE = { fileName: 'export.csv', mimeType: 'text/csv', text: 'date,fl
 const DOCUMENT = { fileName: 'report.pdf', html: 'first', paperSize: { width: 595, height: 842 } };
 const fileSharer = createFileSharer();
 
-const getPrintedFile = () => new File(Paths.cache, 'Print', 'generated.pdf');
 const getSharedFile = () => new File(String(jest.mocked(shareAsync).mock.lastCall?.[0]));
 
 beforeEach(() => {
   jest.mocked(shareAsync).mockClear();
   jest.mocked(printToFileAsync).mockImplementation(async (options) => {
-    const file = getPrintedFile();
+    const file = new File(Paths.cache, 'Print', 'generated.pdf');
     file.create({ intermediates: true });
     await file.write(String(options?.html));
     return { uri: file.uri, numberOfPages: 1 };
@@ -84,10 +83,14 @@ it('deletes shared files', async () => {
   expect(getSharedFile().exists).toBe(false);
 });
 
-it('deletes the output of an interrupted print', () => {
-  getPrintedFile().create({ intermediates: true });
+it.each(['Print', 'DocumentPicker'])(
+  'deletes a file in the cache directory %s',
+  (directoryName) => {
+    const file = new File(Paths.cache, directoryName, 'interrupted');
+    file.create({ intermediates: true });
 
-  fileSharer.deleteTemporaryFiles();
+    fileSharer.deleteTemporaryFiles();
 
-  expect(getPrintedFile().exists).toBe(false);
-});
+    expect(file.exists).toBe(false);
+  },
+);

@@ -3,8 +3,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 const OUTGOING_DIRECTORY_NAME = 'outgoing';
-/** expo-print writes to this cache directory on both platforms; a failed print can leave a file. */
-const PRINT_DIRECTORY_NAME = 'Print';
+/** An interrupted expo-print or expo-document-picker operation can leave a file in its directory. */
+const TEMPORARY_DIRECTORY_NAMES = [OUTGOING_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
 
 export interface TextFile {
   fileName: string;
@@ -57,7 +57,7 @@ export function createFileSharer(): FileSharer {
     },
 
     deleteTemporaryFiles() {
-      for (const directoryName of [OUTGOING_DIRECTORY_NAME, PRINT_DIRECTORY_NAME]) {
+      for (const directoryName of TEMPORARY_DIRECTORY_NAMES) {
         const directory = new Directory(Paths.cache, directoryName);
         if (directory.exists) directory.delete();
       }

@@ -1,4 +1,3 @@
-// SKELETON
 import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import { RootStack } from '../RootStack';
 

@@ -1,8 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { LocalDate } from '@tidelle/core';
 
-import { createToken, type TestAccount } from './accounts';
-import { API_URL } from './addresses';
+import { createToken, readEmailCode, type TestAccount } from './accounts';
 
 type Role = Parameters<Page['getByRole']>[0];
 type DevBridge = Record<string, Record<string, (...args: unknown[]) => unknown> | undefined>;
@@ -105,8 +104,7 @@ export class Device {
 
   async enterEmailCode(email: string): Promise<void> {
     await this.expectText('Check your email');
-    const response = await fetch(`${API_URL}/dev/email-code?email=${encodeURIComponent(email)}`);
-    await this.fillField('Code', ((await response.json()) as { code: string }).code);
+    await this.fillField('Code', await readEmailCode(email));
   }
 
   /** Writes `screenshots/<name>-light.png` and `screenshots/<name>-dark.png`. */

@@ -110,3 +110,8 @@ export async function createAccountWithPeriods(
   }
   return account;
 }
+
+export async function readEmailCode(email: string): Promise<string> {
+  const response = await fetch(`${API_URL}/dev/email-code?email=${encodeURIComponent(email)}`);
+  return ((await response.json()) as { code: string }).code;
+}

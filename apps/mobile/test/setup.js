@@ -12,6 +12,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-audio', () => require('./expoAudioMock'));
+jest.mock('expo-notifications', () => require('./expoNotificationsMock'));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB' }],
   getCalendars: () => [{ timeZone: 'Europe/Berlin', firstWeekday: 2, uses24hourClock: true }],

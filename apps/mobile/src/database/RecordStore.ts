@@ -1,3 +1,4 @@
+import { groupByEntity } from './entities';
 import type { LocalDatabase } from './LocalDatabase';
 import {
   RecordEditor,
@@ -32,8 +33,12 @@ export class RecordStore {
   /** Restores the payloads that `changes` replaced, as a new edit. */
   revertChanges(changes: readonly RecordChange[]): Promise<RecordChange[]> {
     return this.edit(async (editor) => {
-      for (const { entity, id, previousPayload } of [...changes].reverse()) {
-        await editor.writePayloads(entity, new Map([[id, previousPayload]]));
+      // In reverse order, the earliest previousPayload of a record is the last entry of its map.
+      for (const [entity, entityChanges] of groupByEntity([...changes].reverse())) {
+        await editor.writePayloads(
+          entity,
+          new Map(entityChanges.map(({ id, previousPayload }) => [id, previousPayload])),
+        );
       }
     });
   }

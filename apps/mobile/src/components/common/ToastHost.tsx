@@ -2,6 +2,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/theme';
+import { usePlayerState } from '../../hooks/audio/usePlayerState';
 import { createStyles } from '../../hooks/useTheme';
 import { hideToast, type ToastContent } from '../../services/feedback/toast';
 import { Icon } from './Icon';
@@ -11,6 +12,8 @@ import { Touchable } from './Touchable';
 
 /** Clears the tab bar and a footer button. */
 const BOTTOM_OFFSET = 76;
+/** Also clears the mini player. */
+const BOTTOM_OFFSET_WITH_PLAYER = 138;
 const ICONS = {
   success: 'checkmark-circle',
   info: 'information-circle',
@@ -48,11 +51,12 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
+  const offset = usePlayerState(({ track }) => (track ? BOTTOM_OFFSET_WITH_PLAYER : BOTTOM_OFFSET));
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+      bottomOffset={useSafeAreaInsets().bottom + offset}
     />
   );
 }

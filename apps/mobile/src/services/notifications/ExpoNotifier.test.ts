@@ -6,16 +6,6 @@ import { Platform } from 'react-native';
 
 import { ExpoNotifier } from './ExpoNotifier';
 
-jest.mock('expo-notifications', () => ({
-  ...jest.requireActual<object>('expo-notifications'),
-  clearLastNotificationResponse: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
-
 beforeEach(() => jest.clearAllMocks());
 
 it.each<[string, NotificationTrigger, object]>([

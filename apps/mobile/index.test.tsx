@@ -13,6 +13,11 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { extra: { apiUrl: 'https://api.tidelle.test' } } },
 }));
+// The real module resolves to null for a missing value; jest-expo's mock resolves to undefined.
+jest.mock('expo-secure-store', () => ({
+  ...jest.requireActual<object>('expo-secure-store'),
+  getItemAsync: async () => null,
+}));
 // Node's SQLite has no cipher, so the version query is answered here.
 jest.mock('expo-sqlite', () => {
   const { createMemoryDatabaseFile } = jest.requireActual<

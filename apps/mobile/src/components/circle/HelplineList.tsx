@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openExternalLink } from '../../services/circle/externalLinks';
+import {
+  findDeviceRegion,
+  HELPLINE_REGIONS,
+  HELPLINES,
+  type Helpline,
+} from '../../services/circle/helplines';
+import { Card, Chip, Column, IconTile, Row, Text } from '../common';
+
+function HelplineCard({ name, phoneNumber, topic }: Helpline) {
+  const { t } = useTranslation();
+  return (
+    <Card
+      aria-label={t('circle.help.call', { name, phoneNumber })}
+      onPress={() => openExternalLink(`tel:${phoneNumber.replace(/\D/g, '')}`)}
+    >
+      <Row gap="md">
+        <Column flex={1}>
+          <Text variant="caption" color="textMuted">
+            {t(`circle.help.topics.${topic}`)}
+          </Text>
+          <Text weight={700}>{name}</Text>
+          <Text variant="subtitle" color="fertile">
+            {phoneNumber}
+          </Text>
+        </Column>
+        <IconTile icon="call" tone="fertile" size={48} />
+      </Row>
+    </Card>
+  );
+}
+
+export function HelplineList() {
+  const { t } = useTranslation();
+  const [selectedRegion, setSelectedRegion] = useState(findDeviceRegion);
+  return (
+    <>
+      <Row wrap role="radiogroup">
+        {HELPLINE_REGIONS.map((region) => (
+          <Chip
+            key={region}
+            role="radio"
+            label={t(`circle.help.regions.${region}`)}
+            selected={region === selectedRegion}
+            onPress={() => setSelectedRegion(region)}
+          />
+        ))}
+      </Row>
+      {selectedRegion &&
+        HELPLINES[selectedRegion].map((helpline) => (
+          <HelplineCard key={helpline.name} {...helpline} />
+        ))}
+    </>
+  );
+}

@@ -15,6 +15,7 @@ import (
 )
 
 const (
+	// feedPageSize is one less than the LIMIT of the ListFeedPosts query.
 	feedPageSize  = 20
 	replyPageSize = 100
 )
@@ -49,7 +50,7 @@ func (s *Service) ListFeed(ctx context.Context, readerID uuid.UUID, group string
 	if err := s.requireMembership(ctx, readerID); err != nil {
 		return Page{}, err
 	}
-	params := db.ListFeedPostsParams{ReaderID: readerID, GroupSlug: group, Cursor: math.MaxInt64, RowCount: feedPageSize + 1}
+	params := db.ListFeedPostsParams{ReaderID: readerID, GroupSlug: group, Cursor: math.MaxInt64}
 	if cursor != nil {
 		params.Cursor = *cursor
 	}

@@ -36,20 +36,19 @@ func (s *Server) serveFeedSocket(c *gin.Context) {
 	if err != nil {
 		return
 	}
-	defer socket.Close()
-
 	subscription, err := s.readSubscription(c.Request.Context(), socket)
 	if err != nil {
 		_ = c.Error(err)
 		writeCloseMessage(socket, websocket.ClosePolicyViolation, toAppError(err).Code)
+		socket.Close()
 		return
 	}
-	defer subscription.Close()
+	// The handler returns, which releases the request's buffers and its large goroutine stack.
 	go func() {
 		waitUntilDisconnected(socket)
 		subscription.Close()
 	}()
-	forwardEvents(socket, subscription.Events)
+	go forwardEvents(socket, subscription.Events)
 }
 
 // upgradeConnection writes the error response itself when it fails.
@@ -111,8 +110,9 @@ func waitUntilDisconnected(socket *websocket.Conn) {
 	_, _, _ = socket.NextReader()
 }
 
-// forwardEvents returns when events is closed or a write fails.
+// forwardEvents closes socket when events is closed or a write fails.
 func forwardEvents(socket *websocket.Conn, events <-chan circle.Event) {
+	defer socket.Close()
 	pingTicker := time.NewTicker(socketPingInterval)
 	defer pingTicker.Stop()
 	var err error

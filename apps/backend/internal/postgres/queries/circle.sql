@@ -9,10 +9,11 @@ INSERT INTO circle_members (user_id, rules_accepted_at) VALUES (@user_id, @rules
 ON CONFLICT DO NOTHING;
 
 -- name: ListFeedPosts :many
+-- The limit is a literal: with a parameter, PostgreSQL plans every execution on a large table.
 SELECT * FROM readable_posts
 WHERE reader_id = @reader_id AND group_slug = @group_slug AND parent_id IS NULL AND sequence_number < @cursor
 ORDER BY sequence_number DESC
-LIMIT @row_count;
+LIMIT 21;
 
 -- name: ListReplies :many
 SELECT * FROM readable_posts

@@ -6,7 +6,6 @@ import { useMembership } from '../../hooks/circle/useMembership';
 import { useLocalValue } from '../../hooks/useLocalQuery';
 import { createDraftValue, type PostTarget } from '../../services/circle/postDraft';
 import { playHaptic } from '../../services/feedback/haptics';
-import { showToast } from '../../services/feedback/toast';
 import { QueryView, Sheet } from '../common';
 import { ComposerForm } from './ComposerForm';
 import { SuspensionBanner } from './SuspensionBanner';
@@ -26,7 +25,6 @@ export function ComposerSheet({ composer, target, onPosted }: ComposerSheetProps
   function handlePosted(post: Post) {
     composer.closeSheet();
     playHaptic('success');
-    showToast({ message: t(`circle.composer.${kind}.sent`) });
     onPosted(post);
   }
 

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useComposer } from '../../hooks/circle/useComposer';
 import type { PostListQuery } from '../../hooks/circle/useFeed';
 import { usePendingPosts } from '../../hooks/circle/usePendingPosts';
+import { showToast } from '../../services/feedback/toast';
 import { StateView } from '../common';
 import { ComposeButton } from './ComposeButton';
 import { ComposerSheet } from './ComposerSheet';
+import { GroupDescription } from './GroupDescription';
 import { GROUP_APPEARANCE } from './groups';
 import { ListNote } from './ListNote';
 import { NewPostsPill } from './NewPostsPill';
@@ -35,6 +37,11 @@ export function Feed({ group, posts, query }: FeedProps) {
       <ListNote icon="checkmark-circle-outline" message={t('circle.feed.end')} />
     );
 
+  function handlePosted(post: Post) {
+    revealPosts([post]);
+    showToast({ message: t('circle.composer.post.sent') });
+  }
+
   return (
     <>
       <PostList
@@ -42,6 +49,7 @@ export function Feed({ group, posts, query }: FeedProps) {
         key={revealedTimestamp}
         posts={visiblePosts}
         query={query}
+        header={<GroupDescription group={group} isCovered={pendingCount > 0} />}
         footer={footer}
         onRefreshed={revealPosts}
         onOpenThread={({ id }, opensComposer) =>
@@ -56,7 +64,7 @@ export function Feed({ group, posts, query }: FeedProps) {
         <ComposerSheet
           composer={composer}
           target={{ group }}
-          onPosted={(post) => revealPosts([post])}
+          onPosted={handlePosted}
         />
       )}
     </>

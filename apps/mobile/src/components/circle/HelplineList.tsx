@@ -8,7 +8,7 @@ import {
   HELPLINES,
   type Helpline,
 } from '../../services/circle/helplines';
-import { Card, Chip, Column, IconTile, Row, Text } from '../common';
+import { Card, Chip, Column, IconTile, Row, SectionHeader, Text } from '../common';
 
 function HelplineCard({ name, phoneNumber, topic }: Helpline) {
   const { t } = useTranslation();
@@ -38,6 +38,17 @@ export function HelplineList() {
   const [selectedRegion, setSelectedRegion] = useState(findDeviceRegion);
   return (
     <>
+      {selectedRegion && (
+        <>
+          <SectionHeader title={t(`circle.help.regions.${selectedRegion}`)} />
+          {HELPLINES[selectedRegion].map((helpline) => (
+            <HelplineCard key={helpline.name} {...helpline} />
+          ))}
+        </>
+      )}
+      <Text role="heading" variant="label" color="textMuted">
+        {t('circle.help.chooseRegion')}
+      </Text>
       <Row wrap role="radiogroup">
         {HELPLINE_REGIONS.map((region) => (
           <Chip
@@ -49,10 +60,6 @@ export function HelplineList() {
           />
         ))}
       </Row>
-      {selectedRegion &&
-        HELPLINES[selectedRegion].map((helpline) => (
-          <HelplineCard key={helpline.name} {...helpline} />
-        ))}
     </>
   );
 }

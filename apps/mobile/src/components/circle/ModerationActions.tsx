@@ -31,7 +31,7 @@ export function ModerationActions({ post, isQueued }: ModerationActionsProps) {
     const isConfirmed = await requestConfirmation({
       title: labels.suspendTitle,
       message: labels.suspendMessage,
-      confirmLabel: labels.suspend,
+      confirmLabel: labels.confirmSuspension,
       isDestructive: true,
     });
     if (isConfirmed) moderation.mutate('suspend');

@@ -17,7 +17,7 @@ export function NewPostsPill({ postCount, onPress }: { postCount: number; onPres
       entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
       style={styles.container}
     >
-      <Touchable hitSlop={(MIN_TOUCH_SIZE - PILL_HEIGHT) / 2} onPress={onPress} style={styles.pill}>
+      <Touchable hitSlop={{ bottom: MIN_TOUCH_SIZE - PILL_HEIGHT }} onPress={onPress} style={styles.pill}>
         <Icon name="arrow-up" size={14} color="onPrimary" />
         <Text variant="label" weight={700} color="onPrimary">
           {t('circle.feed.newPosts', { count: postCount })}
@@ -33,7 +33,6 @@ const useStyles = createStyles(({ colors }) => ({
     top: 0,
     alignSelf: 'center',
     minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
   },
   pill: {
     minHeight: PILL_HEIGHT,

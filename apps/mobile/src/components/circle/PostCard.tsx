@@ -21,7 +21,7 @@ const PREVIEW_LINE_COUNT = 8;
 
 interface PostCardProps {
   post: Post;
-  /** Present in a feed, where the card shortens the body and links to its thread. */
+  /** Present in a feed, where the card shortens the body and has a row of actions. */
   onOpenThread?: (post: Post, opensComposer: boolean) => void;
   onOpenOptions: () => void;
   onReport: () => void;
@@ -88,12 +88,11 @@ export function PostCard({ post, onOpenThread, onOpenOptions, onReport }: PostCa
   const { replyCount } = post;
   const isReportable = !post.isMine && !post.isDeleted;
   return (
-    <Card testID={`post-${post.id}`} style={styles.card}>
+    <Card testID="post-card" style={styles.card}>
       {!post.isDeleted && <PostHeader post={post} onOpenOptions={onOpenOptions} />}
       <PostBody post={post} onOpenThread={onOpenThread} />
-      {(onOpenThread !== undefined || isReportable) && (
-        <Row wrap justify={onOpenThread ? 'space-between' : 'flex-end'} style={styles.footer}>
-          {onOpenThread && (
+      {onOpenThread && (
+        <Row wrap justify="space-between" style={styles.footer}>
             <FooterAction
               icon="chatbubble-outline"
               label={
@@ -103,7 +102,6 @@ export function PostCard({ post, onOpenThread, onOpenOptions, onReport }: PostCa
               }
               onPress={() => onOpenThread(post, replyCount === 0)}
             />
-          )}
           {isReportable && (
             <FooterAction icon="flag-outline" label={t('circle.report.action')} onPress={onReport} />
           )}

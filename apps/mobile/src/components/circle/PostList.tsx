@@ -22,6 +22,7 @@ interface PostListProps {
   posts: Post[];
   /** The source of further pages. */
   query: PostListQuery;
+  header?: ReactElement;
   /** Follows the last page. */
   footer: ReactElement | null;
   /** Receives the query's posts after a pull to refresh. */
@@ -29,7 +30,7 @@ interface PostListProps {
   onOpenThread?: (post: Post, opensComposer: boolean) => void;
 }
 
-export function PostList({ ref, posts, query, footer, onRefreshed, onOpenThread }: PostListProps) {
+export function PostList({ ref, posts, query, header, footer, onRefreshed, onOpenThread }: PostListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { confirmDeletion, confirmBlock } = usePostActions();
@@ -60,7 +61,6 @@ export function PostList({ ref, posts, query, footer, onRefreshed, onOpenThread 
     <>
       <FlashList
         ref={ref}
-        testID="post-list"
         data={posts}
         keyExtractor={({ id }) => id}
         renderItem={({ item: post }) => (
@@ -73,7 +73,9 @@ export function PostList({ ref, posts, query, footer, onRefreshed, onOpenThread 
             />
           </View>
         )}
+        ListHeaderComponent={header}
         ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : footer}
+        ListFooterComponentStyle={styles.footer}
         contentContainerStyle={styles.content}
         onEndReached={handleEndReached}
         refreshControl={
@@ -106,7 +108,9 @@ export function PostList({ ref, posts, query, footer, onRefreshed, onOpenThread 
 }
 
 const styles = StyleSheet.create({
+  footer: { flexGrow: 1 },
   content: {
+    flexGrow: 1,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
     paddingBottom: COMPOSE_BUTTON_CLEARANCE,

@@ -10,7 +10,7 @@ export function ReportedPostCard({ post, isQueued }: { post: ReportedPost; isQue
   const { t } = useTranslation();
   const age = usePostAge(post.createdAt);
   return (
-    <Card testID={`reported-post-${post.id}`}>
+    <Card testID="post-card">
       <Row gap="md">
         <IconTile {...GROUP_APPEARANCE[post.group]} />
         <Column flex={1}>
@@ -26,10 +26,11 @@ export function ReportedPostCard({ post, isQueued }: { post: ReportedPost; isQue
         )}
       </Row>
       <Text>{post.body}</Text>
-      <Row wrap>
+      <Column gap="xs">
         <Text variant="label" color="textMuted">
           {t('circle.moderation.reports', { count: post.reasons.length })}
         </Text>
+      <Row wrap gap="xs">
         {[...new Set(post.reasons)].map((reason) => (
           <Badge
             key={reason}
@@ -40,7 +41,7 @@ export function ReportedPostCard({ post, isQueued }: { post: ReportedPost; isQue
             })}
           />
         ))}
-      </Row>
+      </Row></Column>
       <ModerationActions post={post} isQueued={isQueued} />
     </Card>
   );

@@ -2,9 +2,11 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { Post } from '@tidelle/api-client';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { useComposer } from '../../hooks/circle/useComposer';
 import type { PostListQuery } from '../../hooks/circle/useFeed';
+import { showToast } from '../../services/feedback/toast';
 import { QueryFallback } from '../common';
 import { ComposeButton } from './ComposeButton';
 import { ComposerSheet } from './ComposerSheet';
@@ -38,6 +40,18 @@ export function Thread({ post, repliesQuery, opensComposer, onRefreshed }: Threa
   const { t } = useTranslation();
   const composer = useComposer(opensComposer);
   const listRef = useRef<FlashListRef<Post>>(null);
+
+  function handlePosted() {
+    const message = t('circle.composer.reply.sent');
+    if (repliesQuery.hasNextPage) {
+      showToast({ message });
+    } else {
+      // The reply is the last row, which a toast would cover.
+      listRef.current?.scrollToEnd({ animated: true });
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }
+
   return (
     <>
       <PostList
@@ -54,7 +68,7 @@ export function Thread({ post, repliesQuery, opensComposer, onRefreshed }: Threa
         <ComposerSheet
           composer={composer}
           target={{ group: post.group, parent: post }}
-          onPosted={() => listRef.current?.scrollToEnd({ animated: true })}
+          onPosted={handlePosted}
         />
       )}
     </>

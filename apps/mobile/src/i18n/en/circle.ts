@@ -150,6 +150,7 @@ export const circle = {
       GB: 'United Kingdom',
       US: 'United States',
     },
+    chooseRegion: 'Choose your country',
     moreHeading: 'More help',
     directory: 'Find a helpline in any country',
     contact: 'Contact Tidelle',
@@ -182,6 +183,7 @@ export const circle = {
     restore: 'Restore',
     keepVisible: 'Keep visible',
     suspend: 'Suspend author',
+    confirmSuspension: 'Suspend for 30 days',
     suspendTitle: 'Suspend this author?',
     suspendMessage:
       'This post is hidden, and its author can’t post or reply for 30 days. You won’t see who they are.',

@@ -30,9 +30,10 @@ test('circle groups, feed and thread', async ({ openDevice }) => {
   await device.tapControl('Block');
   await device.tapControl('3 replies');
   await device.tapControl('Write a reply');
-  await device.fillField('Your reply', 'For me it was a very small pair of socks.');
   await device.captureScreen('composer-reply');
+  await device.fillField('Your reply', 'For me it was a very small pair of socks.');
   await device.tapControl('Send reply');
+  await device.getControl('Send reply').waitFor({ state: 'hidden' });
   await device.captureScreen('thread-default');
   await device.openScreen('CircleSafety');
   await device.captureScreen('circle-safety-default');
@@ -95,6 +96,18 @@ test('moderation, removal and suspension', async ({ openDevice }) => {
   );
   await device.tapControl(/^Moderation/);
   await device.captureScreen('moderation-empty');
+});
+
+test('first named post', async ({ openDevice }) => {
+  const device = await openDevice(await createMember({ displayName: '' }));
+  await openGroup(device, 'Mental health');
+  await device.tapControl('Write a post');
+  await device.captureScreen('composer-unnamed');
+  await device.tapControl('Choose a name');
+  await device.captureScreen('composer-choose-name');
+  await device.tapControl('Close');
+  await device.openScreen('Moderation');
+  await device.captureScreen('moderation-denied');
 });
 
 test('circle on a small phone', async ({ openDevice }) => {

@@ -8,6 +8,7 @@ import {
   tapPostAction,
 } from '../support/circle';
 import { expect, test } from '../support/fixtures';
+import { purchasePremium } from '../support/premium';
 
 // Each test posts to its own group, so that parallel tests do not move each other's rows.
 
@@ -85,6 +86,20 @@ test('a reply reaches the open thread on another device', async ({ openDevice })
   await replierDevice.tapControl('Send reply');
 
   await expect(getPostCard(authorDevice, 'Right here with you.')).toContainText('Ines');
+});
+
+test('a draft survives the Paywall and is posted after the purchase', async ({ openDevice }) => {
+  const device = await openDevice(await createMember({ isPremium: false }));
+  const body = createUniqueBody('My first post.');
+  await openGroup(device, 'PMS SOS');
+  await device.tapControl('Write a post');
+  await device.fillField('Your post', body);
+
+  await device.tapControl('Continue with Premium');
+  await purchasePremium(device);
+  await device.tapControl('Post');
+
+  await expect(getPostCard(device, body)).toBeVisible();
 });
 
 test('markup, emoji and right-to-left text display as typed', async ({ openDevice }) => {

@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import type { FeedEvent, GroupSlug, NewPost, Post } from '@tidelle/api-client';
 
-import { ApiFailure, type FakeApi } from './FakeApi';
+import { ApiFailure } from './FakeApi';
 import { FakeWebSocket } from './FakeWebSocket';
 import { createPremiumApi } from './premium';
 import { launchApp, type TestDevice } from './TestDevice';
@@ -15,7 +15,7 @@ export class CircleFixture {
 
   constructor(
     readonly group: GroupSlug = 'pms_sos',
-    readonly api: FakeApi = createPremiumApi(),
+    readonly api = createPremiumApi(),
   ) {
     FakeWebSocket.installGlobal();
     api.setHandler('GET /circle/membership', () => ({ rulesAccepted: true, suspendedUntil: null }));
@@ -29,7 +29,12 @@ export class CircleFixture {
   acceptNewPosts(): void {
     this.api.setHandler('POST /posts', (request) => {
       const { body, isAnonymous, parentId = null } = request.body as NewPost;
-      return this.addPost({ body, parentId, isMine: true, authorName: isAnonymous ? null : 'Maya' });
+      return this.addPost({
+        body,
+        parentId,
+        isMine: true,
+        authorName: isAnonymous ? null : 'Maya',
+      });
     });
   }
 

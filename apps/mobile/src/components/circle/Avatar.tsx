@@ -20,7 +20,12 @@ export function Avatar({ name }: { name: string | null }) {
       aria-hidden
       align="center"
       justify="center"
-      style={{ width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: RADIUS.pill, backgroundColor }}
+      style={{
+        width: AVATAR_SIZE,
+        height: AVATAR_SIZE,
+        borderRadius: RADIUS.pill,
+        backgroundColor,
+      }}
     >
       {name === null ? (
         <Icon name="eye-off" size={18} color={tone} />

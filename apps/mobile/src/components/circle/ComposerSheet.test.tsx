@@ -152,6 +152,18 @@ it('offers Premium to a free member instead of posting', async () => {
   expect(screen.queryByRole('button', { name: 'Post' })).toBeNull();
 });
 
+it('offers Premium when the server reports that the subscription ended', async () => {
+  const fixture = new CircleFixture();
+  await writeDraft(fixture);
+  await screen.findByRole('button', { name: 'Post' });
+  fixture.api.setFailure('POST /posts', 403, 'premium_required');
+  fixture.api.setHandler('GET /subscription', () => ({ status: 'free' }));
+
+  await pressControl('Post');
+
+  expect(await screen.findByText('Continue with Premium')).toBeOnTheScreen();
+});
+
 it('asks for a name before the first named post and keeps the draft', async () => {
   const fixture = new CircleFixture();
   const unnamedAccount = { ...TEST_ACCOUNT, displayName: null };

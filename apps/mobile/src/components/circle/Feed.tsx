@@ -61,11 +61,7 @@ export function Feed({ group, posts, query }: FeedProps) {
       )}
       <ComposeButton label={t('circle.composer.post.title')} onPress={composer.openSheet} />
       {composer.isOpen && (
-        <ComposerSheet
-          composer={composer}
-          target={{ group }}
-          onPosted={handlePosted}
-        />
+        <ComposerSheet composer={composer} target={{ group }} onPosted={handlePosted} />
       )}
     </>
   );

@@ -11,16 +11,22 @@ const PILL_HEIGHT = 32;
 export function NewPostsPill({ postCount, onPress }: { postCount: number; onPress: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const label = t('circle.feed.newPosts', { count: postCount });
   return (
     <Animated.View
       aria-live="polite"
       entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
       style={styles.container}
     >
-      <Touchable hitSlop={{ bottom: MIN_TOUCH_SIZE - PILL_HEIGHT }} onPress={onPress} style={styles.pill}>
+      <Touchable
+        aria-label={label}
+        hitSlop={{ bottom: MIN_TOUCH_SIZE - PILL_HEIGHT }}
+        onPress={onPress}
+        style={styles.pill}
+      >
         <Icon name="arrow-up" size={14} color="onPrimary" />
         <Text variant="label" weight={700} color="onPrimary">
-          {t('circle.feed.newPosts', { count: postCount })}
+          {label}
         </Text>
       </Touchable>
     </Animated.View>

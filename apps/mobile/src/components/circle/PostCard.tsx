@@ -93,17 +93,21 @@ export function PostCard({ post, onOpenThread, onOpenOptions, onReport }: PostCa
       <PostBody post={post} onOpenThread={onOpenThread} />
       {onOpenThread && (
         <Row wrap justify="space-between" style={styles.footer}>
-            <FooterAction
-              icon="chatbubble-outline"
-              label={
-                replyCount === 0
-                  ? t('circle.post.reply')
-                  : t('circle.post.replies', { count: replyCount })
-              }
-              onPress={() => onOpenThread(post, replyCount === 0)}
-            />
+          <FooterAction
+            icon="chatbubble-outline"
+            label={
+              replyCount === 0
+                ? t('circle.post.reply')
+                : t('circle.post.replies', { count: replyCount })
+            }
+            onPress={() => onOpenThread(post, replyCount === 0)}
+          />
           {isReportable && (
-            <FooterAction icon="flag-outline" label={t('circle.report.action')} onPress={onReport} />
+            <FooterAction
+              icon="flag-outline"
+              label={t('circle.report.action')}
+              onPress={onReport}
+            />
           )}
         </Row>
       )}
@@ -116,5 +120,10 @@ const styles = StyleSheet.create({
   card: { gap: 0 },
   header: { marginTop: -SPACING.xs, marginRight: -SPACING.md, marginBottom: SPACING.sm },
   footer: { marginBottom: -SPACING.md },
-  action: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
 });

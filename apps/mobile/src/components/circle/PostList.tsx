@@ -30,7 +30,15 @@ interface PostListProps {
   onOpenThread?: (post: Post, opensComposer: boolean) => void;
 }
 
-export function PostList({ ref, posts, query, header, footer, onRefreshed, onOpenThread }: PostListProps) {
+export function PostList({
+  ref,
+  posts,
+  query,
+  header,
+  footer,
+  onRefreshed,
+  onOpenThread,
+}: PostListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { confirmDeletion, confirmBlock } = usePostActions();

@@ -14,7 +14,7 @@ async function openOptions(postFields?: Partial<Post>) {
 
 async function submitReport() {
   await pressControl(/Ask a moderator/);
-  await pressControl('Spam or selling', 'radio');
+  await pressControl(/Spam or selling/, 'radio');
   await pressControl('Send report');
 }
 

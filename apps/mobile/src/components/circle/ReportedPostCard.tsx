@@ -30,18 +30,19 @@ export function ReportedPostCard({ post, isQueued }: { post: ReportedPost; isQue
         <Text variant="label" color="textMuted">
           {t('circle.moderation.reports', { count: post.reasons.length })}
         </Text>
-      <Row wrap gap="xs">
-        {[...new Set(post.reasons)].map((reason) => (
-          <Badge
-            key={reason}
-            tone={reason === 'self_harm' ? 'danger' : 'warning'}
-            label={t('circle.moderation.reasonCount', {
-              reason: t(`circle.report.reasons.${reason}`),
-              reportCount: post.reasons.filter((other) => other === reason).length,
-            })}
-          />
-        ))}
-      </Row></Column>
+        <Row wrap gap="xs">
+          {[...new Set(post.reasons)].map((reason) => (
+            <Badge
+              key={reason}
+              tone={reason === 'self_harm' ? 'danger' : 'warning'}
+              label={t('circle.moderation.reasonCount', {
+                reason: t(`circle.report.reasons.${reason}`),
+                reportCount: post.reasons.filter((other) => other === reason).length,
+              })}
+            />
+          ))}
+        </Row>
+      </Column>
       <ModerationActions post={post} isQueued={isQueued} />
     </Card>
   );

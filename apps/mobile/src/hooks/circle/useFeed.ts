@@ -24,8 +24,12 @@ export function useFeed(group: GroupSlug) {
 
   useEffect(() => {
     if (!shouldSubscribe || token === null) return;
+    // Events are applied in order, so that a removal never precedes its post's insertion.
+    let eventQueue = Promise.resolve();
     return subscribeToFeed(runtime.apiUrl, { token, group }, (event) => {
-      applyFeedEvent(runtime, event).catch(() => invalidatePosts(runtime.queryClient));
+      eventQueue = eventQueue
+        .then(() => applyFeedEvent(runtime, event))
+        .catch(() => invalidatePosts(runtime.queryClient));
     });
   }, [group, runtime, shouldSubscribe, token]);
 

@@ -10,6 +10,7 @@ import { formatDuration } from '../../i18n/formatters';
 import { saveLocalValue } from '../../runtime/localQuery';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { getApiError } from '../../services/api/apiError';
+import { createRefreshQuery } from '../../services/billing/subscriptionCache';
 import { invalidatePosts } from '../../services/circle/postCache';
 import {
   createDraftValue,
@@ -20,6 +21,7 @@ import {
   type PostTarget,
 } from '../../services/circle/postDraft';
 import { useCountdown } from '../useCountdown';
+import { useSaveLocalValue } from '../useLocalQuery';
 import { MEMBERSHIP_KEY } from './useMembership';
 
 function useCreatePost(target: PostTarget) {
@@ -35,7 +37,10 @@ function useCreatePost(target: PostTarget) {
       await invalidatePosts(runtime.queryClient);
     },
     async onError(error) {
-      if (getApiError(error).code === 'circle_suspended')
+      const { code } = getApiError(error);
+      if (code === 'premium_required')
+        await runtime.queryClient.invalidateQueries(createRefreshQuery(runtime));
+      if (code === 'circle_suspended')
         await runtime.queryClient.invalidateQueries({ queryKey: MEMBERSHIP_KEY });
     },
   });
@@ -44,7 +49,7 @@ function useCreatePost(target: PostTarget) {
 /** The composer's state. Every edit is stored on the device until the post is accepted. */
 export function usePostForm(target: PostTarget, storedDraft: PostDraft | null) {
   const { t } = useTranslation();
-  const runtime = useRuntime();
+  const { mutate: saveDraft } = useSaveLocalValue(createDraftValue(target));
   const creation = useCreatePost(target);
   const { remainingSeconds, startCountdown } = useCountdown();
   const [wasValidated, setWasValidated] = useState(false);
@@ -59,7 +64,7 @@ export function usePostForm(target: PostTarget, storedDraft: PostDraft | null) {
     const newDraft = { ...draft, ...changes, idempotencyKey: randomUUID() };
     setDraft(newDraft);
     if (creation.isError) creation.reset();
-    void saveLocalValue(runtime, createDraftValue(target), newDraft);
+    saveDraft(newDraft);
   }
 
   function validateDraft(): boolean {

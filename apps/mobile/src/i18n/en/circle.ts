@@ -60,7 +60,12 @@ export const circle = {
   },
   composer: {
     post: { title: 'Write a post', label: 'Your post', submit: 'Post', sent: 'Posted' },
-    reply: { title: 'Write a reply', label: 'Your reply', submit: 'Send reply', sent: 'Reply sent' },
+    reply: {
+      title: 'Write a reply',
+      label: 'Your reply',
+      submit: 'Send reply',
+      sent: 'Reply sent',
+    },
     placeholder: 'Share as much or as little as you like',
     required: 'Write a few words first.',
     anonymous: 'Post anonymously',
@@ -73,7 +78,8 @@ export const circle = {
     chooseName: 'Choose a name',
     premiumNote: 'Reading is free. Posting and replying are part of Premium. Your draft is kept.',
     unlock: 'Continue with Premium',
-    rateLimited: 'That’s 10 posts this hour. You can post again in {{duration}}. Your draft is kept.',
+    rateLimited:
+      'That’s 10 posts this hour. You can post again in {{duration}}. Your draft is kept.',
   },
   suspension: {
     title: 'Posting is paused',

@@ -39,7 +39,10 @@ async function updateFeed(
     (data) =>
       data && {
         ...data,
-        pages: data.pages.map((page, index) => ({ ...page, posts: updatePosts(page.posts, index) })),
+        pages: data.pages.map((page, index) => ({
+          ...page,
+          posts: updatePosts(page.posts, index),
+        })),
       },
   );
   // The response to an earlier request would overwrite this update.

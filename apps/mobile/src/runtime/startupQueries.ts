@@ -3,6 +3,7 @@ import type { Cycle, Profile } from '@tidelle/core';
 import type { LocalValue } from '../database/localValues';
 import { listCycles } from '../database/repositories/cycleRepository';
 import { readProfile } from '../database/repositories/profileRepository';
+import { CACHED_SUBSCRIPTION } from '../services/billing/subscriptionCache';
 import { toLocalValueQuery, toQueryOptions, type LocalQuery } from './localQuery';
 import type { Runtime } from './runtime';
 
@@ -27,6 +28,7 @@ export async function prefetchStartupQueries({ database, queryClient }: Runtime)
     PROFILE_QUERY,
     CYCLES_QUERY,
     toLocalValueQuery(IS_ONBOARDING),
+    toLocalValueQuery(CACHED_SUBSCRIPTION),
   ];
   await Promise.all(
     localQueries.map((localQuery) => queryClient.query(toQueryOptions(database, localQuery))),

@@ -33,8 +33,8 @@ func (s *Service) ReportPost(ctx context.Context, reporterID, postID uuid.UUID, 
 	if err := s.requireMembership(ctx, reporterID); err != nil {
 		return err
 	}
-	// The counter outlives a deleted account, so its subject is a hash of reporterID.
-	if err := s.limiter.Consume(ctx, reportLimit, uuid.NewSHA1(reporterID, nil).String()); err != nil {
+	// Account deletion removes the counters whose subject is the user id.
+	if err := s.limiter.Consume(ctx, reportLimit, reporterID.String()); err != nil {
 		return err
 	}
 	return postgres.RunInTransaction(ctx, s.pool, func(queries *db.Queries) error {

@@ -25,11 +25,13 @@ test('acceptance 6: a downloaded sleep track plays in airplane mode', async ({ o
   await device.expectText(THREE_OR_MORE_SECONDS);
 });
 
-test('a subscriber plays a premium track without downloading it', async ({ openDevice }) => {
-  const device = await openDevice(await createAccount({ isPremium: true }));
+test('a locked track plays after a purchase', async ({ openDevice }) => {
+  const device = await openDevice(await createAccount());
   await device.tapControl('Wellbeing', 'tab');
 
-  await device.tapControl('Embers, Rest, 20 min');
+  await device.tapControl('Embers, Rest, 20 min, Premium');
+  await device.tapControl(/^Subscribe for/);
+  await device.tapControl('Continue');
 
   await device.expectText(THREE_OR_MORE_SECONDS);
 });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Screen, ScreenHeader, StateView } from '../../components/common';
@@ -10,6 +11,8 @@ import type { ScreenProps } from '../../navigation/RootStack';
 export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
   const { t } = useTranslation();
   const track = usePlayerState((state) => state.track);
+  // Stop also closes the screen, and the idle state must not appear during that transition.
+  const isIdle = useIsFocused() && !track;
   const header = (
     <ScreenHeader
       leading="close"
@@ -20,9 +23,8 @@ export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
 
   return (
     <Screen tint="primary" header={header} footer={track && <PlayerControls track={track} />}>
-      {track ? (
-        <TrackCover track={track} />
-      ) : (
+      {track && <TrackCover track={track} />}
+      {isIdle && (
         <StateView
           icon="musical-notes"
           title={t('wellbeing.player.idleTitle')}

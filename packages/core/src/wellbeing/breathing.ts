@@ -13,7 +13,7 @@ export interface BreathingStep {
   endsFull: boolean;
 }
 
-export const BREATHING_STEPS: Record<BreathingPattern, readonly BreathingStep[]> = {
+const BREATHING_STEPS: Record<BreathingPattern, readonly BreathingStep[]> = {
   fourSevenEight: [
     { action: 'inhale', seconds: 4, endsFull: true },
     { action: 'hold', seconds: 7, endsFull: true },

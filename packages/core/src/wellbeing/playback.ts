@@ -1,6 +1,6 @@
 const FADE_OUT_SECONDS = 20;
 
-export type TrackAccess = 'playable' | 'locked' | 'needsConnection';
+type TrackAccess = 'playable' | 'locked' | 'needsConnection';
 
 interface TrackAccessInput {
   requiresPremium: boolean;

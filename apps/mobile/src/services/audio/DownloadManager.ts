@@ -16,7 +16,7 @@ const DOWNLOADED_TRACKS: LocalValue<Track[]> = { key: 'downloadedTracks', defaul
 
 type TransferOptions = Pick<AudioFileRequest, 'signal' | 'onProgress'>;
 
-export interface DownloadState {
+interface DownloadState {
   tracks: Track[];
   /** Has a fraction from 0 to 1 for each download in progress. */
   progressByTrackId: Record<string, number | undefined>;

@@ -60,7 +60,7 @@ it('counts down the sleep timer', async () => {
   await playTrack(RAIN_TRACK);
 
   await pressControl('Sleep timer');
-  await pressControl('15 minutes', 'radio');
+  await pressControl(/^15 minutes/, 'radio');
   await act(async () => getLatestAudioPlayer().advancePlayback(10));
 
   expect(await screen.findByText('14:50 left')).toBeOnTheScreen();

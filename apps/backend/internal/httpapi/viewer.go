@@ -19,6 +19,8 @@ import (
 var (
 	//go:embed templates/viewer.gohtml
 	viewerHTML string
+	//go:embed templates/colors.css
+	viewerColorsCSS string
 	//go:embed templates/viewer.css
 	viewerCSS string
 	//go:embed templates/fonts/PlusJakartaSans-500.woff2
@@ -27,7 +29,7 @@ var (
 	viewerBoldFont []byte
 )
 
-var viewerStylesheet = buildFontFace(500, viewerMediumFont) + buildFontFace(800, viewerBoldFont) + viewerCSS
+var viewerStylesheet = buildFontFace(500, viewerMediumFont) + buildFontFace(800, viewerBoldFont) + viewerColorsCSS + viewerCSS
 
 var viewerSecurityPolicy = buildSecurityPolicy(viewerStylesheet)
 

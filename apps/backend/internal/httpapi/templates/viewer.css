@@ -1,60 +1,3 @@
-/* The colors are those of the app's constants/theme.ts. */
-:root {
-  --background: #f6f5fc;
-  --surface: #ffffff;
-  --border: #e4e2f0;
-  --text: #1b1a33;
-  --text-muted: #5f5e7a;
-  --tone: #5a4fe6;
-  --tint: #ebe9ff;
-}
-.menstruation {
-  --tone: #c92f5a;
-  --tint: #ffeaf0;
-}
-.follicular {
-  --tone: #2f66c4;
-  --tint: #e6effe;
-}
-.fertile,
-.ovulation {
-  --tone: #0a7769;
-  --tint: #dbf5f0;
-}
-.pms {
-  --tone: #9638b0;
-  --tint: #f7e8fb;
-}
-
-@media (prefers-color-scheme: dark) {
-  :root {
-    --background: #100f1e;
-    --surface: #1c1b31;
-    --border: #2f2e4c;
-    --text: #f4f3ff;
-    --text-muted: #a9a7c6;
-    --tone: #9c95ff;
-    --tint: #2a2756;
-  }
-  .menstruation {
-    --tone: #ff86a5;
-    --tint: #421c2e;
-  }
-  .follicular {
-    --tone: #86b4ff;
-    --tint: #1b2b4d;
-  }
-  .fertile,
-  .ovulation {
-    --tone: #52d6c1;
-    --tint: #12383a;
-  }
-  .pms {
-    --tone: #dd9bf0;
-    --tint: #38204a;
-  }
-}
-
 * {
   box-sizing: border-box;
   margin: 0;
@@ -63,6 +6,7 @@ body {
   display: flex;
   flex-direction: column;
   min-height: 100dvh;
+  word-spacing: 0.08em;
   background: var(--background);
   color: var(--text-muted);
   font:
@@ -153,6 +97,40 @@ svg {
   background-image: linear-gradient(var(--tint), transparent 60%);
   text-align: center;
   text-wrap: balance;
+}
+.ring,
+.ring-label {
+  grid-area: 1 / 1;
+  margin-bottom: 8px;
+}
+.ring {
+  width: min(100%, 15rem);
+}
+.ring-face {
+  fill: var(--surface);
+}
+.ring-label {
+  display: grid;
+  gap: 8px;
+  place-content: center;
+  justify-items: center;
+  max-width: 10rem;
+}
+.arcs circle {
+  fill: none;
+  stroke: var(--arc);
+  stroke-width: 14;
+  stroke-linecap: round;
+  opacity: 0.22;
+}
+.menstruation .menstruation,
+.follicular .follicular,
+.fertile .fertile,
+.ovulation .fertile,
+.luteal .luteal,
+.pms .pms {
+  stroke-width: 18;
+  opacity: 1;
 }
 .emblem {
   display: grid;

@@ -15,7 +15,7 @@ export function CalendarActions({ status }: { status: CalendarStatus }) {
     const isConfirmed = await requestConfirmation({
       title: t('googleCalendar.disconnect.title'),
       message: t('googleCalendar.disconnect.message'),
-      confirmLabel: t('googleCalendar.disconnect.action'),
+      confirmLabel: t('googleCalendar.disconnect.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) disconnection.mutate();

@@ -24,7 +24,7 @@ export function EventRow({ event }: { event: AgendaEvent }) {
     <Row accessible gap="md" align="stretch">
       <View style={styles.marker} />
       <Column flex={1}>
-        <Text weight={600} color={event.title ? 'text' : 'textMuted'} numberOfLines={2}>
+        <Text weight={600} color={event.title ? 'text' : 'textMuted'}>
           {event.title || t('googleCalendar.events.untitled')}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -20,8 +20,7 @@ export const googleCalendar = {
     disconnected: {
       value: 'Disconnected',
       title: 'Disconnected',
-      message:
-        'Tidelle no longer has access to Google Calendar. Reconnect to see your events again.',
+      message: 'Access to Google Calendar has ended. Reconnect to see your events.',
     },
   },
   privacy: {
@@ -33,11 +32,12 @@ export const googleCalendar = {
   reconnect: 'Reconnect',
   denied: 'Nothing was connected, because access wasn’t allowed. You can try again any time.',
   disconnect: {
-    action: 'Disconnect',
-    remove: 'Remove calendar',
+    action: 'Disconnect calendar',
+    confirm: 'Disconnect',
+    remove: 'Turn off',
     title: 'Disconnect Google Calendar?',
     message: 'Your events are removed from Tidelle. Nothing changes in Google Calendar.',
-    done: 'Google Calendar removed',
+    done: 'Google Calendar is off',
   },
   events: {
     title: 'Today’s events',

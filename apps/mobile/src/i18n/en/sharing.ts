@@ -4,6 +4,7 @@ export const sharing = {
   linkCount_other: '{{count}} links',
   emptyTitle: 'Keep someone in the loop',
   emptyMessage: 'Send a private link to a person you trust. They need no app or account.',
+  offlineTitle: 'Sharing needs a connection',
   premiumNote: 'Sharing is part of Tidelle Premium.',
   limitNote: 'You can have {{limit}} links. Revoke one to create another.',
   list: {

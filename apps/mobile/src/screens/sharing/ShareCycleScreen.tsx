@@ -35,7 +35,11 @@ export function ShareCycleScreen() {
       }
       onRefresh={listQuery.refetch}
     >
-      <QueryView query={listQuery} skeletonHeights={[160, 260]}>
+      <QueryView
+        query={listQuery}
+        skeletonHeights={[160, 260]}
+        offlineTitle={t('sharing.offlineTitle')}
+      >
         {(shareList) => (
           <>
             <ShareLinks {...shareList} />

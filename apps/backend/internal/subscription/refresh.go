@@ -52,7 +52,14 @@ func (s *Service) refreshDuePurchases(ctx context.Context) error {
 func (s *Service) refreshPurchase(ctx context.Context, storedPurchase db.Purchase) error {
 	verifiedAt := s.now()
 	purchase, err := s.verifier.GetPurchase(ctx, storedPurchase.OriginalTransactionID)
-	if err != nil {
+	if errors.Is(err, ErrReceiptInvalid) {
+		// A purchase that the store has removed cannot renew. Its verified period stays valid.
+		purchase = Purchase{
+			OriginalTransactionID: storedPurchase.OriginalTransactionID,
+			PlanID:                PlanID(storedPurchase.PlanID),
+			ExpiresAt:             storedPurchase.PremiumUntil,
+		}
+	} else if err != nil {
 		return fmt.Errorf("refresh purchase of user_id %s: %w: %w", storedPurchase.UserID, errStoreUnavailable, err)
 	}
 	return s.savePurchase(ctx, storedPurchase.UserID, purchase, verifiedAt)

@@ -71,7 +71,9 @@ export function PaywallOffer({ feature, purchase }: PaywallOfferProps) {
       );
   }
 
-  const planForm = defaultPlan ? (
+  // The first response can reveal a subscription from another device.
+  const isAwaitingSubscription = refresh.isLoading && !purchase.isBusy;
+  const planForm = defaultPlan && !isAwaitingSubscription ? (
     <PlanForm plans={plans} defaultPlan={defaultPlan} purchase={purchase} />
   ) : (
     <Skeleton heights={PLAN_FORM_HEIGHTS} />

@@ -4,12 +4,13 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { getApiError } from '../../services/api/apiError';
 import { createRefreshQuery, FREE_SUBSCRIPTION } from '../../services/billing/subscriptionCache';
 import { useSession } from '../auth/useSession';
 import { useSubscription } from './useSubscription';
 import { useSubscriptionRefresh } from './useSubscriptionRefresh';
 
-const POLL_INTERVAL_MS = 90_000;
+const POLL_INTERVAL_MS = 60_000;
 
 /** Keeps the cached subscription current, and polls while a purchase or a renewal is unresolved. */
 export function usePremiumLifecycle(): void {
@@ -31,4 +32,14 @@ export function usePremiumLifecycle(): void {
   useEffect(() => {
     if (hasSession && isDue) void refetch({ cancelRefetch: false });
   }, [hasSession, isDue, refetch]);
+
+  // premium_required from any request means that the cache is outdated, as after a refund.
+  useEffect(() => {
+    const interceptors = runtime.api.instance.interceptors.response;
+    const interceptorId = interceptors.use(undefined, (requestError: unknown) => {
+      if (getApiError(requestError).code === 'premium_required') void refetch();
+      throw requestError;
+    });
+    return () => interceptors.eject(interceptorId);
+  }, [refetch, runtime]);
 }

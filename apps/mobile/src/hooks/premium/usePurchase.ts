@@ -12,6 +12,7 @@ import {
   type PurchaseOutcome,
 } from '../../services/billing/purchaseOperations';
 import { playHaptic } from '../../services/feedback/haptics';
+import { showToast } from '../../services/feedback/toast';
 import { useDialog } from '../useDialog';
 
 type PurchaseOperation = { kind: 'purchase' | 'switch'; planId: PlanId } | { kind: 'restore' };
@@ -41,11 +42,10 @@ export function usePurchase() {
           return restorePurchase(runtime);
       }
     },
-    onSuccess: reportOutcome,
+    onSuccess: reportFailure,
   });
 
-  function reportOutcome(outcome: PurchaseOutcome) {
-    if (outcome === 'purchased' || outcome === 'restored') playHaptic('success');
+  function reportFailure(outcome: PurchaseOutcome) {
     if (!isFailure(outcome)) return;
     void requestChoice({
       title: t(`premium.failures.${outcome}.title`),
@@ -54,9 +54,17 @@ export function usePurchase() {
     });
   }
 
-  function startOperation(operation: PurchaseOperation) {
+  /** `successMessage` is shown as a toast. */
+  function startOperation(operation: PurchaseOperation, successMessage?: string) {
     // The second tap of a double tap can arrive before the button renders as disabled.
-    if (runtime.queryClient.isMutating(PURCHASE_MUTATION) === 0) mutation.mutate(operation);
+    if (runtime.queryClient.isMutating(PURCHASE_MUTATION) > 0) return;
+    mutation.mutate(operation, {
+      onSuccess(outcome) {
+        if (outcome !== 'purchased' && outcome !== 'restored') return;
+        playHaptic('success');
+        if (successMessage !== undefined) showToast({ message: successMessage });
+      },
+    });
   }
 
   return {

@@ -10,7 +10,7 @@ export type IncompletePurchase = 'pending' | 'unconfirmed';
 
 /** Refreshes the cached subscription on mount, on foreground and on reconnect. */
 export function useSubscriptionRefresh() {
-  const { data, error, isFetching, refetch } = useQuery({
+  const { data, error, isFetching, isLoading, refetch } = useQuery({
     ...createRefreshQuery(useRuntime()),
     enabled: useSession().token !== null,
   });
@@ -20,5 +20,5 @@ export function useSubscriptionRefresh() {
   if (unconfirmedReceipt) incompletePurchase = 'unconfirmed';
   else if (data?.hasPendingPurchase) incompletePurchase = 'pending';
 
-  return { incompletePurchase, error, isFetching, refetch };
+  return { incompletePurchase, error, isFetching, isLoading, refetch };
 }

@@ -119,7 +119,7 @@ export const premium = {
   },
   subscription: {
     title: 'Subscription',
-    planTitle: '{{plan}} plan',
+    planTitle: '{{plan}} Premium',
     freeTitle: 'Free plan',
     pending: 'Pending',
     renewing: 'Checking your renewal',
@@ -131,7 +131,7 @@ export const premium = {
       expired: { label: 'Expired', detail: 'Premium ended on {{date}}' },
       refunded: { label: 'Refunded', detail: 'Premium ended on {{date}}' },
     },
-    gracePeriod: {
+    grace_period: {
       title: 'Your renewal didn’t go through',
       message: 'Update your payment method in {{store}} to keep Premium.',
       action: 'Update payment method',
@@ -153,6 +153,7 @@ export const premium = {
     switchMessage:
       'Your plan will renew at {{price}}. Before you confirm, {{store}} shows when the change starts.',
     switchConfirm: 'Switch plan',
+    switchDecline: 'Keep my plan',
     switched: 'Your plan change is confirmed',
     cancel: {
       title: 'How to cancel',

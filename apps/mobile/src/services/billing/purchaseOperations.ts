@@ -35,13 +35,14 @@ async function confirmReceipt(runtime: Runtime, receipt: string) {
 export async function purchasePlan(runtime: Runtime, planId: PlanId): Promise<PurchaseOutcome> {
   const { billing, queryClient } = runtime;
   const purchase = await billing.purchase(planId).catch((): PurchaseResult => ({ kind: 'failed' }));
+  const { queryKey } = createRefreshQuery(runtime);
   if (purchase.kind === 'pending') {
-    const { queryKey } = createRefreshQuery(runtime);
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, { hasPendingPurchase: true });
   }
   if (purchase.kind !== 'purchased') return purchase.kind;
 
+  await queryClient.cancelQueries({ queryKey });
   await saveLocalValue(runtime, UNCONFIRMED_RECEIPT, purchase.receipt);
   const { kind } = await confirmReceipt(runtime, purchase.receipt);
   return kind === 'accepted' ? 'purchased' : kind;
@@ -64,5 +65,8 @@ export async function restorePurchase(runtime: Runtime): Promise<PurchaseOutcome
 /** A store account without the current subscription would be billed for a second one. */
 export async function switchPlan(runtime: Runtime, planId: PlanId): Promise<PurchaseOutcome> {
   const { receipt } = await runtime.billing.status();
-  return receipt === null ? 'other_store_account' : purchasePlan(runtime, planId);
+  if (receipt === null) return 'other_store_account';
+  const { kind } = await sendReceipt(runtime, receipt);
+  if (kind === 'accepted') return purchasePlan(runtime, planId);
+  return kind === 'unconfirmed' ? 'failed' : 'other_store_account';
 }

@@ -2,7 +2,7 @@ import type { Subscription } from '@tidelle/api-client';
 
 import { FakeApi } from './FakeApi';
 
-const ACTIVE_SUBSCRIPTION: Subscription = {
+export const ACTIVE_SUBSCRIPTION: Subscription = {
   status: 'active',
   planId: 'yearly',
   premiumUntil: '2027-11-10T11:00:00Z',

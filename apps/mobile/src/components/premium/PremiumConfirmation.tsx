@@ -11,10 +11,15 @@ interface PremiumConfirmationProps {
   onContinue: () => void;
 }
 
+function getVariant(outcome: PurchaseOutcome | undefined) {
+  if (outcome === undefined) return 'subscribed';
+  return outcome === 'restored' ? 'restored' : 'purchased';
+}
+
 /** The Paywall of a user who has premium access. */
 export function PremiumConfirmation({ outcome, onContinue }: PremiumConfirmationProps) {
   const { t } = useTranslation();
-  const variant = outcome === 'purchased' || outcome === 'restored' ? outcome : 'subscribed';
+  const variant = getVariant(outcome);
   const hero = (
     <BrandHeader expanded>
       <Column gap="md" align="center" style={{ paddingVertical: SPACING.lg }}>

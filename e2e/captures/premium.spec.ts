@@ -1,7 +1,13 @@
 import { createAccount } from '../support/accounts';
 import type { Device } from '../support/Device';
 import { SMALL_PHONE, test } from '../support/fixtures';
-import { attemptPurchase, openPaywall, purchasePremium, RECEIPTS_URL_PATTERN, sendStoreEvent } from '../support/premium';
+import {
+  attemptPurchase,
+  openPaywall,
+  purchasePremium,
+  RECEIPTS_URL_PATTERN,
+  sendStoreEvent,
+} from '../support/premium';
 
 async function captureState(device: Device, name: string, expectedText: string | RegExp) {
   await device.expectText(expectedText);

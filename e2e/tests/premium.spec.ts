@@ -3,7 +3,13 @@ import { getSubscription, type Subscription } from '@tidelle/api-client';
 
 import { createAccount, type TestAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { attemptPurchase, openPaywall, purchasePremium, RECEIPTS_URL_PATTERN, sendStoreEvent } from '../support/premium';
+import {
+  attemptPurchase,
+  openPaywall,
+  purchasePremium,
+  RECEIPTS_URL_PATTERN,
+  sendStoreEvent,
+} from '../support/premium';
 
 async function fetchSubscription({ client }: TestAccount): Promise<Subscription | undefined> {
   return (await getSubscription({ client })).data;
@@ -18,7 +24,10 @@ for (const planName of ['Monthly', 'Yearly'] as const) {
     await purchasePremium(device, planName);
 
     await device.expectText(`${planName} Premium`);
-    expect(await fetchSubscription(account)).toMatchObject({ status: 'active', planId: planName.toLowerCase() });
+    expect(await fetchSubscription(account)).toMatchObject({
+      status: 'active',
+      planId: planName.toLowerCase(),
+    });
   });
 }
 
@@ -57,7 +66,9 @@ test('premium reaches a second device without a restore', async ({ openDevice })
   await secondDevice.expectText('Yearly Premium');
 });
 
-test('a second device restores a purchase that never reached the server', async ({ openDevice }) => {
+test('a second device restores a purchase that never reached the server', async ({
+  openDevice,
+}) => {
   const account = await createAccount();
   const storeAccountId = randomUUID();
   const firstDevice = await openDevice(account);
@@ -107,4 +118,26 @@ test('a refund ends premium without a restart', async ({ openDevice }) => {
   await sendStoreEvent(device, 'refund');
 
   await device.expectText('Refunded');
+});
+
+test('a purchase continues to the action that opened the Paywall', async ({ openDevice }) => {
+  const device = await openDevice(await createAccount({ habitCount: 3 }));
+  await device.tapControl('Habits', 'tab');
+  await device.tapControl('New habit');
+
+  await purchasePremium(device);
+
+  await expect(device.getControl('Name', 'textbox')).toBeVisible();
+});
+
+test('the developer menu changes a seeded subscription', async ({ openDevice }) => {
+  const device = await openDevice(await createAccount({ isPremium: true }));
+  await device.tapControl('Developer menu');
+  const receiptResponse = device.page.waitForResponse(RECEIPTS_URL_PATTERN);
+  await device.tapControl('seeded store account');
+  await receiptResponse;
+
+  await device.tapControl('expire');
+
+  await device.expectText('Subscription: expired');
 });

@@ -51,5 +51,13 @@ export async function createBillingFixture(initialSubscription: Subscription = {
 
   setSubscription(initialSubscription);
   acceptReceipts();
-  return { api, billing, device, acceptReceipts, launchPaywall, launchSubscriptionScreen, setSubscription };
+  return {
+    api,
+    billing,
+    device,
+    acceptReceipts,
+    launchPaywall,
+    launchSubscriptionScreen,
+    setSubscription,
+  };
 }

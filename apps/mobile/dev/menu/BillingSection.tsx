@@ -36,7 +36,13 @@ function ModeChips({ billing }: { billing: FakeBilling }) {
       </Text>
       <Row wrap>
         {BILLING_MODES.map((mode) => (
-          <Chip key={mode} role="radio" label={mode} selected={mode === selectedMode} onPress={() => selectMode(mode)} />
+          <Chip
+            key={mode}
+            role="radio"
+            label={mode}
+            selected={mode === selectedMode}
+            onPress={() => selectMode(mode)}
+          />
         ))}
       </Row>
     </>

@@ -13,9 +13,12 @@ it.each([
   expect(getSubscriptionStatus({ status, premiumUntil }, new Date(now))).toBe(expectedStatus);
 });
 
-it.each(['expired', 'refunded'] as const)('keeps status %s when the clock is set back', (status) => {
-  expect(getSubscriptionStatus({ status, premiumUntil }, new Date('2026-01-01'))).toBe(status);
-});
+it.each(['expired', 'refunded'] as const)(
+  'keeps status %s when the clock is set back',
+  (status) => {
+    expect(getSubscriptionStatus({ status, premiumUntil }, new Date('2026-01-01'))).toBe(status);
+  },
+);
 
 it('never expires the free status', () => {
   expect(getSubscriptionStatus({ status: 'free' }, new Date('2030-01-01'))).toBe('free');

@@ -13,7 +13,12 @@ export function CancellationRow() {
   const steps = t(`premium.stores.${APP_STORE_ID}.cancelSteps`, { returnObjects: true });
   return (
     <>
-      <ListRow icon="close-circle" tone="menstruation" label={title} onPress={() => setIsSheetOpen(true)} />
+      <ListRow
+        icon="close-circle"
+        tone="menstruation"
+        label={title}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <Sheet title={title} onClose={() => setIsSheetOpen(false)}>
           <Card>

@@ -73,11 +73,12 @@ export function PaywallOffer({ feature, purchase }: PaywallOfferProps) {
 
   // The first response can reveal a subscription from another device.
   const isAwaitingSubscription = refresh.isLoading && !purchase.isBusy;
-  const planForm = defaultPlan && !isAwaitingSubscription ? (
-    <PlanForm plans={plans} defaultPlan={defaultPlan} purchase={purchase} />
-  ) : (
-    <Skeleton heights={PLAN_FORM_HEIGHTS} />
-  );
+  const planForm =
+    defaultPlan && !isAwaitingSubscription ? (
+      <PlanForm plans={plans} defaultPlan={defaultPlan} purchase={purchase} />
+    ) : (
+      <Skeleton heights={PLAN_FORM_HEIGHTS} />
+    );
   return (
     <>
       <Column justify="center" style={{ flexGrow: 1 }}>

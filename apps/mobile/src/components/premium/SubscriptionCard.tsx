@@ -1,4 +1,10 @@
-import { hasPremiumAccess, isRenewalDue, toLocalDate, type Subscription, type SubscriptionStatus } from '@tidelle/core';
+import {
+  hasPremiumAccess,
+  isRenewalDue,
+  toLocalDate,
+  type Subscription,
+  type SubscriptionStatus,
+} from '@tidelle/core';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -26,7 +32,10 @@ export function SubscriptionCard({ subscription }: { subscription: Subscription 
   const summary = (
     <Column flex={1} gap="xs" align="flex-start">
       {status !== 'free' && (
-        <Badge label={t(`premium.subscription.statuses.${status}.label`)} tone={STATUS_TONES[status]} />
+        <Badge
+          label={t(`premium.subscription.statuses.${status}.label`)}
+          tone={STATUS_TONES[status]}
+        />
       )}
       <Text role="heading" variant="title" color={isPremium ? 'onBrand' : 'text'}>
         {isPremium && planId

@@ -18,7 +18,10 @@ interface SubscriptionDetailsProps {
   incompletePurchase: IncompletePurchase | undefined;
 }
 
-export function SubscriptionDetails({ subscription, incompletePurchase }: SubscriptionDetailsProps) {
+export function SubscriptionDetails({
+  subscription,
+  incompletePurchase,
+}: SubscriptionDetailsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const purchase = usePurchase();
@@ -29,23 +32,34 @@ export function SubscriptionDetails({ subscription, incompletePurchase }: Subscr
     <>
       <SubscriptionCard subscription={subscription} />
       <SubscriptionNotice status={status} incompletePurchase={incompletePurchase} />
-      <ListGroup title={t(isPremium ? 'premium.subscription.included' : 'premium.subscription.offered')}>
+      <ListGroup
+        title={t(isPremium ? 'premium.subscription.included' : 'premium.subscription.offered')}
+      >
         <Column gap="lg" style={{ paddingVertical: SPACING.sm }}>
           <BenefitList unlocked={isPremium} />
           {!isPremium && !incompletePurchase && (
-            <Button label={t('premium.subscription.seePlans')} onPress={() => navigation.navigate('Paywall')} />
+            <Button
+              label={t('premium.subscription.seePlans')}
+              onPress={() => navigation.navigate('Paywall')}
+            />
           )}
         </Column>
       </ListGroup>
       <ListGroup title={t('premium.subscription.manage')}>
-        {status === 'active' && !incompletePurchase && <SwitchPlanRow currentPlanId={planId} purchase={purchase} />}
+        {status === 'active' && !incompletePurchase && (
+          <SwitchPlanRow currentPlanId={planId} purchase={purchase} />
+        )}
         {(status === 'active' || status === 'grace_period') && <CancellationRow />}
         <ListRow
           icon="refresh"
           tone="follicular"
-          label={t(purchase.runningKind === 'restore' ? 'premium.restoring' : 'premium.restorePurchase')}
+          label={t(
+            purchase.runningKind === 'restore' ? 'premium.restoring' : 'premium.restorePurchase',
+          )}
           disabled={purchase.isBusy}
-          onPress={() => purchase.startOperation({ kind: 'restore' }, t('premium.unlocked.restored.title'))}
+          onPress={() =>
+            purchase.startOperation({ kind: 'restore' }, t('premium.unlocked.restored.title'))
+          }
         />
       </ListGroup>
       <LegalLinks />

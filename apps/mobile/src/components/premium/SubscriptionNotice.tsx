@@ -19,7 +19,12 @@ interface SubscriptionNoticeProps {
 export function SubscriptionNotice({ status, incompletePurchase }: SubscriptionNoticeProps) {
   const { t } = useTranslation();
   if (incompletePurchase)
-    return <Banner icon="hourglass" {...t(`premium.incomplete.${incompletePurchase}`, { returnObjects: true })} />;
+    return (
+      <Banner
+        icon="hourglass"
+        {...t(`premium.incomplete.${incompletePurchase}`, { returnObjects: true })}
+      />
+    );
 
   switch (status) {
     case 'canceled':
@@ -35,7 +40,12 @@ export function SubscriptionNotice({ status, incompletePurchase }: SubscriptionN
       );
     case 'expired':
     case 'refunded':
-      return <Banner icon="shield-checkmark" {...t('premium.subscription.ended', { returnObjects: true })} />;
+      return (
+        <Banner
+          icon="shield-checkmark"
+          {...t('premium.subscription.ended', { returnObjects: true })}
+        />
+      );
     case 'active':
     case 'free':
       return null;

@@ -23,12 +23,18 @@ export function SwitchPlanRow({ currentPlanId, purchase }: SwitchPlanRowProps) {
   async function confirmSwitch(plan: Plan) {
     const isConfirmed = await requestConfirmation({
       title: t(`premium.plans.${plan.id}.switch`),
-      message: t('premium.subscription.switchMessage', { price: formatPricePerPeriod(plan), store: getStoreName() }),
+      message: t('premium.subscription.switchMessage', {
+        price: formatPricePerPeriod(plan),
+        store: getStoreName(),
+      }),
       confirmLabel: t('premium.subscription.switchConfirm'),
       cancelLabel: t('premium.subscription.switchDecline'),
     });
     if (isConfirmed)
-      purchase.startOperation({ kind: 'switch', planId: plan.id }, t('premium.subscription.switched'));
+      purchase.startOperation(
+        { kind: 'switch', planId: plan.id },
+        t('premium.subscription.switched'),
+      );
   }
 
   const savingLabel = formatSaving(otherPlan, plans);
@@ -36,7 +42,11 @@ export function SwitchPlanRow({ currentPlanId, purchase }: SwitchPlanRowProps) {
     <ListRow
       icon="swap-horizontal"
       label={t(`premium.plans.${otherPlan.id}.switch`)}
-      description={purchase.runningKind === 'switch' ? t('premium.purchasing') : formatPricePerPeriod(otherPlan)}
+      description={
+        purchase.runningKind === 'switch'
+          ? t('premium.purchasing')
+          : formatPricePerPeriod(otherPlan)
+      }
       trailing={savingLabel && <Badge label={savingLabel} tone="fertile" />}
       disabled={purchase.isBusy}
       onPress={() => void confirmSwitch(otherPlan)}

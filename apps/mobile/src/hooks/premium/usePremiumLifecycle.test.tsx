@@ -1,7 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import { getAccount } from '@tidelle/api-client';
 
-import { createBillingFixture, PAID_BILLING_STATUS, RECEIPT_ROUTE } from '../../../test/billingFixture';
+import {
+  createBillingFixture,
+  PAID_BILLING_STATUS,
+  RECEIPT_ROUTE,
+} from '../../../test/billingFixture';
 import { ACTIVE_SUBSCRIPTION } from '../../../test/premium';
 
 it('keeps premium after an offline restart', async () => {
@@ -29,17 +33,21 @@ it.each([
 });
 
 it('ends a canceled subscription without a restart', async () => {
-  const { device, launchSubscriptionScreen } = await createBillingFixture({ ...ACTIVE_SUBSCRIPTION, status: 'canceled' });
+  const { device, launchSubscriptionScreen } = await createBillingFixture({
+    ...ACTIVE_SUBSCRIPTION,
+    status: 'canceled',
+  });
   await launchSubscriptionScreen();
   await device.setTime('2027-11-10', '11:59');
 
   await device.setTime('2027-11-10', '12:00');
 
-  expect(screen.getByText('Expired')).toBeOnTheScreen();
+  expect(await screen.findByText('Expired')).toBeOnTheScreen();
 });
 
 it('requests the next period when a renewal is due', async () => {
-  const { device, launchSubscriptionScreen, setSubscription } = await createBillingFixture(ACTIVE_SUBSCRIPTION);
+  const { device, launchSubscriptionScreen, setSubscription } =
+    await createBillingFixture(ACTIVE_SUBSCRIPTION);
   await launchSubscriptionScreen();
   setSubscription({ ...ACTIVE_SUBSCRIPTION, premiumUntil: '2028-11-10T11:00:00Z' });
 
@@ -49,7 +57,8 @@ it('requests the next period when a renewal is due', async () => {
 });
 
 it('refreshes the subscription after a premium_required response', async () => {
-  const { api, device, launchSubscriptionScreen, setSubscription } = await createBillingFixture(ACTIVE_SUBSCRIPTION);
+  const { api, device, launchSubscriptionScreen, setSubscription } =
+    await createBillingFixture(ACTIVE_SUBSCRIPTION);
   await launchSubscriptionScreen();
   setSubscription({ ...ACTIVE_SUBSCRIPTION, status: 'refunded' });
   api.setFailure('GET /account', 403, 'premium_required');
@@ -69,7 +78,8 @@ it('loads the subscription when the store status fails', async () => {
 });
 
 it('loads the subscription when the device receipt belongs to another account', async () => {
-  const { api, billing, launchSubscriptionScreen } = await createBillingFixture(ACTIVE_SUBSCRIPTION);
+  const { api, billing, launchSubscriptionScreen } =
+    await createBillingFixture(ACTIVE_SUBSCRIPTION);
   billing.status.mockResolvedValue(PAID_BILLING_STATUS);
   api.setFailure(RECEIPT_ROUTE, 409, 'receipt_already_claimed');
 

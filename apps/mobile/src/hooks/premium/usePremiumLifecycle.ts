@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { isRenewalDue } from '@tidelle/core';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { getApiError } from '../../services/api/apiError';
 import { createRefreshQuery, FREE_SUBSCRIPTION } from '../../services/billing/subscriptionCache';
 import { useSession } from '../auth/useSession';
+import { useClockSelector } from './useClockSelector';
 import { useSubscription } from './useSubscription';
 import { useSubscriptionRefresh } from './useSubscriptionRefresh';
 
@@ -18,9 +18,7 @@ export function usePremiumLifecycle(): void {
   const hasSession = useSession().token !== null;
   const subscription = useSubscription() ?? FREE_SUBSCRIPTION;
   const { incompletePurchase, error, refetch } = useSubscriptionRefresh();
-  const isDue = useStore(runtime.dateStore, () =>
-    isRenewalDue(subscription, runtime.clock.getNow()),
-  );
+  const isDue = useClockSelector((now) => isRenewalDue(subscription, now));
   const isUnresolved = isDue || incompletePurchase !== undefined || error !== null;
 
   useQuery({

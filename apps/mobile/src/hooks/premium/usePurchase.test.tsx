@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createBillingFixture, PAID_BILLING_STATUS, RECEIPT, RECEIPT_ROUTE } from '../../../test/billingFixture';
+import {
+  createBillingFixture,
+  PAID_BILLING_STATUS,
+  RECEIPT,
+  RECEIPT_ROUTE,
+} from '../../../test/billingFixture';
 import { ACTIVE_SUBSCRIPTION } from '../../../test/premium';
 import { pressControl } from '../../../test/TestDevice';
 

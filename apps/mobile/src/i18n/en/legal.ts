@@ -1,7 +1,8 @@
 const privacy = {
   title: 'Privacy policy',
   heading: 'Your data is yours',
-  intro: 'No ads, no trackers and no analytics. We never sell your data, and we use it only to run Tidelle for you.',
+  intro:
+    'No ads, no trackers and no analytics. We never sell your data, and we use it only to run Tidelle for you.',
   sections: {
     collection: {
       title: 'What we store',
@@ -56,7 +57,7 @@ const privacy = {
 const terms = {
   title: 'Terms of use',
   heading: 'What we agree on',
-  intro: 'By using Tidelle you accept these terms. They don’t limit the rights you have by law where you live.',
+  intro: 'By using Tidelle you accept these terms. They don’t limit your legal rights.',
   sections: {
     account: {
       title: 'Your account',

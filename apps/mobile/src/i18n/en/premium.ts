@@ -11,7 +11,7 @@ export const premium = {
     },
     sharing: {
       headline: 'Keep someone close in the loop',
-      benefit: 'Share your cycle with people you trust',
+      benefit: 'Share your cycle with loved ones',
     },
   },
   plans: {
@@ -69,7 +69,7 @@ export const premium = {
     },
     restored: {
       title: 'Premium is restored',
-      message: 'We found your subscription. All of this is yours again.',
+      message: 'Welcome back. All of this is yours again.',
     },
     subscribed: {
       title: 'You have Premium',
@@ -124,7 +124,7 @@ export const premium = {
     pending: 'Pending',
     renewing: 'Checking your renewal',
     statuses: {
-      free: { label: 'Free', detail: 'Cycle tracking and daily logs are always free' },
+      free: { label: 'Free', detail: 'Cycle tracking is always free' },
       active: { label: 'Active', detail: 'Renews on {{date}}' },
       canceled: { label: 'Cancelled', detail: 'Ends on {{date}}' },
       grace_period: { label: 'Payment problem', detail: 'Premium stays on until {{date}}' },

@@ -1,6 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { ArticleSection, Column, Screen, ScreenHeader, Text, type IconName } from '../../components/common';
+import {
+  ArticleSection,
+  Column,
+  Screen,
+  ScreenHeader,
+  Text,
+  type IconName,
+} from '../../components/common';
 import { DisclaimerPoints } from '../../components/cycle/DisclaimerPoints';
 import { SPACING, type Tone } from '../../constants/theme';
 import type { legal } from '../../i18n/en';

@@ -21,7 +21,9 @@ it('derives prices and the saving from the store plans', async () => {
 
   await launchPaywall();
 
-  expect(await screen.findByRole('radio', { name: 'Yearly, £36.00 a year, Save 25%' })).toBeChecked();
+  expect(
+    await screen.findByRole('radio', { name: 'Yearly, £36.00 a year, Save 25%' }),
+  ).toBeChecked();
 });
 
 it('states the renewal price of the selected plan', async () => {

@@ -12,7 +12,10 @@ it.each([
   ['expired', 'Premium ended on 10 November 2027'],
   ['refunded', 'Refunded'],
 ] as const)('describes status %s', async (status, expectedText) => {
-  const { launchSubscriptionScreen } = await createBillingFixture({ ...ACTIVE_SUBSCRIPTION, status });
+  const { launchSubscriptionScreen } = await createBillingFixture({
+    ...ACTIVE_SUBSCRIPTION,
+    status,
+  });
 
   await launchSubscriptionScreen();
 
@@ -34,7 +37,7 @@ it('switches to the other plan', async () => {
   billing.status.mockResolvedValue(PAID_BILLING_STATUS);
   await launchSubscriptionScreen();
 
-  await pressControl(/^Switch to monthly/);
+  await pressControl(/Switch to monthly/);
   await pressControl('Switch plan');
 
   expect(await screen.findByText('Your plan change is confirmed')).toBeOnTheScreen();
@@ -45,7 +48,7 @@ it('starts no second subscription from another store account', async () => {
   const { billing, launchSubscriptionScreen } = await createBillingFixture(ACTIVE_SUBSCRIPTION);
   await launchSubscriptionScreen();
 
-  await pressControl(/^Switch to monthly/);
+  await pressControl(/Switch to monthly/);
   await pressControl('Switch plan');
 
   expect(await screen.findByText('Bought with another store account')).toBeOnTheScreen();
@@ -57,8 +60,18 @@ it('opens the subscription settings of the platform store', async () => {
   const { launchSubscriptionScreen } = await createBillingFixture(ACTIVE_SUBSCRIPTION);
   await launchSubscriptionScreen();
 
-  await pressControl('How to cancel');
+  await pressControl(/How to cancel/);
   await pressControl(/^Open /);
 
   expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining(expectedHost));
+});
+
+it('opens from the Settings row that names the plan', async () => {
+  const { device } = await createBillingFixture(ACTIVE_SUBSCRIPTION);
+  await device.launch();
+  await device.openScreen('Settings');
+
+  await pressControl(/Subscription\s*Yearly/);
+
+  expect(await screen.findByText('Yearly Premium')).toBeOnTheScreen();
 });

@@ -17,9 +17,14 @@ export function SubscriptionScreen() {
   return (
     <Screen header={<ScreenHeader title={t('premium.subscription.title')} />} onRefresh={refetch}>
       <SessionExpiredBanner />
-      {subscription && <SubscriptionDetails subscription={subscription} incompletePurchase={incompletePurchase} />}
+      {subscription && (
+        <SubscriptionDetails subscription={subscription} incompletePurchase={incompletePurchase} />
+      )}
       {!subscription && hasSession && (
-        <QueryFallback query={{ data: subscription, error, refetch }} skeletonHeights={CARD_HEIGHTS} />
+        <QueryFallback
+          query={{ data: subscription, error, refetch }}
+          skeletonHeights={CARD_HEIGHTS}
+        />
       )}
     </Screen>
   );

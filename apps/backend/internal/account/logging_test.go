@@ -122,3 +122,12 @@ func TestLogOmitsAppleCredentialsDuringAnOutage(t *testing.T) {
 
 	audit.requireAbsent(credentials.IdentityToken, credentials.AuthorizationCode, appleSubject)
 }
+
+func TestLogOmitsTheTextOfEveryFeature(t *testing.T) {
+	t.Parallel()
+	audit := newLogAudit(t)
+
+	newPopulatedFixture(t, audit.installLogger)
+
+	audit.requireAbsent(userMarker)
+}

@@ -11,18 +11,19 @@ import (
 	"tidelle/backend/internal/apitest"
 )
 
+func queryStrings(t *testing.T, server *apitest.Server, statement string) []string {
+	rows, err := server.Pool.Query(t.Context(), statement)
+	require.NoError(t, err)
+	values, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	require.NoError(t, err)
+	return values
+}
+
 // dumpTables returns the rows of every table as JSON text, keyed by table name.
 func dumpTables(t *testing.T, server *apitest.Server) map[string][]string {
-	queryColumn := func(statement string) []string {
-		rows, err := server.Pool.Query(t.Context(), statement)
-		require.NoError(t, err)
-		values, err := pgx.CollectRows(rows, pgx.RowTo[string])
-		require.NoError(t, err)
-		return values
-	}
 	rowsByTable := map[string][]string{}
-	for _, table := range queryColumn("SELECT tablename FROM pg_tables WHERE schemaname = 'public'") {
-		rowsByTable[table] = queryColumn("SELECT to_jsonb(stored)::text FROM " + pgx.Identifier{table}.Sanitize() + " AS stored ORDER BY 1")
+	for _, table := range queryStrings(t, server, "SELECT tablename FROM pg_tables WHERE schemaname = 'public'") {
+		rowsByTable[table] = queryStrings(t, server, "SELECT to_jsonb(stored)::text FROM "+pgx.Identifier{table}.Sanitize()+" AS stored ORDER BY 1")
 	}
 	return rowsByTable
 }

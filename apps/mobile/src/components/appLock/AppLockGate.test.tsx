@@ -58,7 +58,7 @@ it('enables native snapshot protection with the lock', async () => {
 });
 
 it.each([
-  ['sheet', 'Account', /^Display name/, 'Save name'],
+  ['sheet', 'Account', /Display name/, 'Save name'],
   ['dialog', 'DeleteAccount', 'Delete my account', 'Delete for good'],
 ] as const)('hides an open %s', async (_kind, screenName, controlName, text) => {
   const device = await launchWithLock();

@@ -18,8 +18,8 @@ export function ProfileCard() {
       <Row gap="md">
         <ProfileAvatar />
         <Column flex={1} gap="xs">
-          <Row>
-            <Text variant="heading" numberOfLines={1}>
+          <Row wrap>
+            <Text variant="heading" numberOfLines={2}>
               {account?.displayName ?? t('account.title')}
             </Text>
             {isPremium && <Badge label={t('settings.premium')} />}

@@ -18,11 +18,11 @@ export const account = {
     added: 'Email added',
   },
   signOutTitle: 'Devices',
-  signOutHint: 'Lost a phone, or signed in on someone else’s? This stops it from syncing.',
+  signOutHint: 'Other phones stop syncing, but keep what’s on them.',
   apple: { separator: 'or', pending: 'Signing in with Apple' },
   deletion: {
     title: 'Delete account',
-    heading: 'Delete everything, for good',
+    heading: 'Delete everything',
     intro: 'This happens straight away and can’t be undone.',
     listTitle: 'What gets deleted',
     items: {
@@ -49,7 +49,7 @@ export const account = {
     signedOut: 'Sign in again first, so we know it’s you.',
     confirmTitle: 'Delete your account?',
     confirmMessage:
-      'Everything you’ve logged will be gone, and we can’t bring it back. A subscription keeps billing until you cancel it in your store.',
+      'Everything you’ve logged will be gone for good. If you pay for Premium, you’re still billed until you cancel it.',
     confirm: 'Delete for good',
     cancel: 'Keep my account',
     doneTitle: 'Your account is deleted',

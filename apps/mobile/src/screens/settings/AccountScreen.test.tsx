@@ -4,7 +4,7 @@ import type { Account } from '@tidelle/api-client';
 import { FakeApi, TEST_ACCOUNT } from '../../../test/FakeApi';
 import { fillField, launchApp, pressControl } from '../../../test/TestDevice';
 
-async function openAccount(account: Account = TEST_ACCOUNT) {
+async function openAccount(account = TEST_ACCOUNT) {
   const api = new FakeApi();
   api.setHandler('GET /account', () => account);
   for (const route of ['PATCH /account', 'PUT /account/email'])
@@ -16,7 +16,7 @@ async function openAccount(account: Account = TEST_ACCOUNT) {
 
 describe('display name', () => {
   async function submitName(displayName: string) {
-    await pressControl(/^Display name/);
+    await pressControl(/Display name/);
     await fillField('Display name', displayName);
     await pressControl('Save name');
   }
@@ -62,7 +62,7 @@ describe('display name', () => {
 
 describe('adding an email', () => {
   async function submitEmailAndCode() {
-    await pressControl(/^Add an email/);
+    await pressControl(/Add an email/);
     await fillField('Email', 'new@example.com');
     await pressControl('Email me a code');
     await fillField('Code', '12345678');

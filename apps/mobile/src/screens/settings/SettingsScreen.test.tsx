@@ -39,8 +39,8 @@ it('stores the choice to hide fertile days', async () => {
 it('stores Sunday as the week start', async () => {
   const device = await openSettings();
 
-  await pressControl(/^Week starts on/);
-  await pressControl('Sunday', 'radio');
+  await pressControl(/Week starts on/);
+  await pressControl(/Sunday/, 'radio');
 
   await waitForProfile(device, { weekStart: 0 });
 });
@@ -48,8 +48,8 @@ it('stores Sunday as the week start', async () => {
 it('stores the theme preference', async () => {
   await openSettings();
 
-  await pressControl(/^Appearance/);
-  await pressControl('Dark', 'radio');
+  await pressControl(/Appearance/);
+  await pressControl(/Dark/, 'radio');
 
   expect(useThemeStore.getState().preference).toBe('dark');
 });
@@ -57,7 +57,7 @@ it('stores the theme preference', async () => {
 it('displays the edited typical length', async () => {
   await openSettings({ profile: { typicalCycleLength: 30 } });
 
-  await pressControl(/^Usual cycle length/);
+  await pressControl(/Usual cycle length/);
   await pressControl('More days');
   await pressControl('Save');
 

@@ -13,18 +13,15 @@ import { Card, Chip, Column, IconTile, Row, SectionHeader, Text } from '../commo
 function HelplineCard({ name, phoneNumber, topic }: Helpline) {
   const { t } = useTranslation();
   return (
-    <Card
-      aria-label={t('circle.help.call', { name, phoneNumber })}
-      onPress={() => openExternalLink(`tel:${phoneNumber.replace(/\D/g, '')}`)}
-    >
+    <Card onPress={() => openExternalLink(`tel:${phoneNumber.replace(/\D/g, '')}`)}>
       <Row gap="md">
         <Column flex={1}>
           <Text variant="caption" color="textMuted">
             {t(`circle.help.topics.${topic}`)}
           </Text>
           <Text weight={700}>{name}</Text>
-          <Text variant="subtitle" color="fertile">
-            {phoneNumber}
+          <Text variant="heading" weight={800} color="fertile">
+            {t('circle.help.call', { phoneNumber })}
           </Text>
         </Column>
         <IconTile icon="call" tone="fertile" size={48} />

@@ -141,7 +141,7 @@ export const circle = {
       'You don’t have to get through this alone. The Circle isn’t watched around the clock, but these helplines are there to listen.',
     emergencyTitle: 'In immediate danger?',
     emergencyMessage: 'Call your local emergency number, such as 112, 911, 999 or 000.',
-    call: 'Call {{name}} on {{phoneNumber}}',
+    call: 'Call {{phoneNumber}}',
     topics: {
       crisis: 'Crisis support',
       abuse: 'Domestic abuse',

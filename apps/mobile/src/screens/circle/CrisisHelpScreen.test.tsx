@@ -17,7 +17,7 @@ async function openHelpOffline() {
 it('dials a helpline of the device region while offline', async () => {
   await openHelpOffline();
 
-  await pressControl('Call Samaritans on 116 123');
+  await pressControl(/Call 116 123/);
 
   expect(openURL).toHaveBeenLastCalledWith('tel:116123');
 });
@@ -34,7 +34,7 @@ it('shows an error when the device cannot dial', async () => {
   jest.mocked(openURL).mockRejectedValueOnce(new Error('no handler for scheme tel'));
   await openHelpOffline();
 
-  await pressControl(/Call Samaritans/);
+  await pressControl(/Call 116 123/);
 
   expect(await screen.findByText(/couldn’t open that/)).toBeOnTheScreen();
 });

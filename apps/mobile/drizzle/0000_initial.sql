@@ -73,4 +73,4 @@ CREATE TABLE `record_versions` (
 	PRIMARY KEY(`entity`, `id`)
 );
 --> statement-breakpoint
-CREATE INDEX `record_versions_status_index` ON `record_versions` (`status`,`mutation_id`);
+CREATE INDEX `record_versions_status_index` ON `record_versions` (`status`);

@@ -4,6 +4,15 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import migrations from './generated/migrations.json';
 
+// With one connection, an exclusive lock avoids a file check before each statement.
+// temp_store keeps the statement journal of a bulk write out of temporary files.
+const CONNECTION_PRAGMAS = [
+  'PRAGMA locking_mode = EXCLUSIVE',
+  'PRAGMA journal_mode = WAL',
+  'PRAGMA temp_store = MEMORY',
+  'PRAGMA cache_size = -16000',
+];
+
 export type SqlValue = string | number | null;
 
 export interface DatabaseConnection {
@@ -43,6 +52,7 @@ async function openDatabase(file: DatabaseFile) {
     return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
   });
   try {
+    for (const pragma of CONNECTION_PRAGMAS) await connection.queryRows(pragma, []);
     await applyMigrations(orm);
   } catch (error) {
     await connection.close();

@@ -82,7 +82,7 @@ export const recordVersions = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.entity, table.id] }),
-    index('record_versions_status_index').on(table.status, table.mutationId),
+    index('record_versions_status_index').on(table.status),
   ],
 );
 

@@ -70,16 +70,20 @@ async function acknowledgeRecords(
   records: readonly SyncRecord[],
   rejectionCode: string | null,
 ): Promise<void> {
-  const mutationIds = records.map(({ mutationId }) => mutationId);
-  await queries
-    .update(recordVersions)
-    .set({ status: rejectionCode === null ? 'synced' : 'rejected', rejectionCode })
-    .where(
-      and(
-        eq(recordVersions.status, 'pending'),
-        buildInCondition(recordVersions.mutationId, mutationIds),
-      ),
-    );
+  for (const [entity, entityRecords] of groupByEntity(records)) {
+    const ids = entityRecords.map(({ id }) => id);
+    const mutationIds = entityRecords.map(({ mutationId }) => mutationId);
+    await queries
+      .update(recordVersions)
+      .set({ status: rejectionCode === null ? 'synced' : 'rejected', rejectionCode })
+      .where(
+        and(
+          eq(recordVersions.entity, entity),
+          buildInCondition(recordVersions.id, ids),
+          buildInCondition(recordVersions.mutationId, mutationIds),
+        ),
+      );
+  }
 }
 
 /** Stores the result of each pushed record and returns the winners that replaced local data. */

@@ -6,7 +6,12 @@ async function scrollToText(device: Device, text: string) {
   await device
     .getText(text)
     .first()
-    .evaluate((element) => element.scrollIntoView());
+    .evaluate((element) => {
+      element.scrollIntoView();
+      // The call also scrolls the body, which a phone does not have.
+      document.body.scrollTo(0, 0);
+      window.scrollTo(0, 0);
+    });
 }
 
 test('habit screens', async ({ openDevice }) => {
@@ -29,6 +34,11 @@ test('habit screens', async ({ openDevice }) => {
   await device.captureScreen('habits-default');
   await device.tapControl(/this week/);
   await device.captureScreen('achievements-default');
+  await device.tapControl('Back');
+
+  await device.openScreen('Insights');
+  await scrollToText(device, 'Habit completion');
+  await device.captureScreen('insights-habit-phases');
   await device.tapControl('Back');
 
   await device.tapControl(/^Evening wind-down/);
@@ -73,6 +83,7 @@ test('long habit on a small phone', async ({ openDevice }) => {
   await device.tapControl('Habits', 'tab');
   await device.tapControl('New habit');
   await device.fillField('Name', name);
+  await scrollToText(device, 'New habit');
   await device.captureScreen('habit-editor-small');
   for (let stepNumber = 1; stepNumber <= 10; stepNumber += 1) {
     await device.tapControl('Add a step');
@@ -97,4 +108,7 @@ test('long habit on a small phone', async ({ openDevice }) => {
   await device.captureScreen('today-habits-small');
   await device.openScreen('Achievements');
   await device.captureScreen('achievements-small');
+  await device.openScreen('Insights');
+  await scrollToText(device, 'Days done out of days scheduled. Phases are estimates.');
+  await device.captureScreen('insights-achievements-small');
 });

@@ -3,6 +3,7 @@ import { getWeekday, toDayNumber } from '@tidelle/core';
 import { createAccount, getDate } from '../support/accounts';
 import type { Device } from '../support/Device';
 import { expect, test } from '../support/fixtures';
+import { purchasePremium } from '../support/premium';
 
 async function startNewHabit(device: Device) {
   await device.tapControl('Habits', 'tab');
@@ -68,4 +69,13 @@ test('acceptance 12: a free user with 3 habits gets the Paywall for a new habit'
   await startNewHabit(device);
 
   await expect(device.getControl(/Yearly/, 'radio')).toBeVisible();
+});
+
+test('a purchase on the Paywall continues to the Habit Editor', async ({ openDevice }) => {
+  const device = await openDevice(await createAccount({ habitCount: 3 }));
+  await startNewHabit(device);
+
+  await purchasePremium(device);
+
+  await expect(device.getControl('Name', 'textbox')).toBeVisible();
 });

@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  title: { paddingVertical: SPACING.xs },
+  title: { paddingVertical: SPACING.sm },
 });

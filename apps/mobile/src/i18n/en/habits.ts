@@ -84,7 +84,7 @@ export const habits = {
     reminder: 'Reminder',
     reminderHint: 'Only on the days it’s scheduled',
     reminderTime: 'Reminder time',
-    historyHint: 'Changes apply from today. Past days and streaks stay as they are.',
+    historyHint: 'Changes apply from today, never to past days.',
     invalid: 'Check the marked fields above.',
   },
   detail: {
@@ -115,7 +115,7 @@ export const habits = {
     deleteConfirm: 'Delete',
     deletedToast: 'Habit deleted',
     deletedTitle: 'This habit was deleted',
-    deletedMessage: 'It’s no longer on any of your devices.',
+    deletedMessage: 'Its history and reminders were removed with it.',
     showHabits: 'See your habits',
   },
   insights: {

@@ -1,4 +1,5 @@
-import { toHabitDraft } from '@tidelle/core';
+import { toHabitDraft, type LocalDate } from '@tidelle/core';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -20,6 +21,7 @@ export function HabitDetailScreen({ navigation, route }: ScreenProps<'HabitDetai
   const showHabitsTab = useShowHabitsTab();
   const habitsQuery = useHabits();
   const habit = habitsQuery.data?.find(({ id }) => id === habitId);
+  const selectDate = useCallback((selectedDate: LocalDate) => navigation.setParams({ date: selectedDate }), [navigation]);
   const editButton = habit && (
     <IconButton
       icon="create-outline"
@@ -46,7 +48,7 @@ export function HabitDetailScreen({ navigation, route }: ScreenProps<'HabitDetai
         <HabitDetail
           habit={habit}
           requestedDate={date}
-          onSelectDate={(selectedDate) => navigation.setParams({ date: selectedDate })}
+          onSelectDate={selectDate}
         />
       )}
     </Screen>

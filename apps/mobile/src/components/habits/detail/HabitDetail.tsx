@@ -8,20 +8,20 @@ import {
   type Habit,
   type LocalDate,
 } from '@tidelle/core';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCycleStatus } from '../../../hooks/cycle/useCycleHistory';
-import { RECENT_DAY_COUNT, useHabitHistory } from '../../../hooks/habits/useHabitHistory';
+import { useHabitHistory } from '../../../hooks/habits/useHabitHistory';
 import { usePhaseTimeline } from '../../../hooks/habits/usePhaseTimeline';
 import { useScheduleText } from '../../../hooks/habits/useScheduleText';
 import { Banner, QueryView } from '../../common';
 import { HabitHeading } from '../HabitHeading';
-import { PhaseCompletionCard } from '../PhaseCompletionCard';
 import { ArchivedBanner } from './ArchivedBanner';
 import { HabitActions } from './HabitActions';
+import { HabitCharts } from './HabitCharts';
 import { HabitDayCard } from './HabitDayCard';
 import { HabitStatistics } from './HabitStatistics';
-import { HistoryCard } from './HistoryCard';
 
 interface HabitDetailProps {
   habit: Habit;
@@ -34,6 +34,8 @@ export function HabitDetail({ habit, requestedDate, onSelectDate }: HabitDetailP
   const { t } = useTranslation();
   const timeline = usePhaseTimeline();
   const historyQuery = useHabitHistory(habit, timeline);
+  // A check mark appears first, and the charts follow in a background render.
+  const deferredDays = useDeferredValue(historyQuery.data?.days);
   const { formatSchedule, formatInactiveReason } = useScheduleText();
   const inactiveReason = formatInactiveReason(habit, timeline, useCycleStatus());
   const isArchived = isHabitArchived(habit);
@@ -58,21 +60,15 @@ export function HabitDetail({ habit, requestedDate, onSelectDate }: HabitDetailP
               timeline={timeline}
               onSelectDate={onSelectDate}
             />
-            <HistoryCard
-              habit={habit}
-              days={days}
-              selectedDate={date}
-              onSelectDate={onSelectDate}
-            />
-            <PhaseCompletionCard
-              title={t('habits.insights.habitPhaseTitle')}
-              days={days.slice(-RECENT_DAY_COUNT)}
-              timeline={timeline}
-            />
-            <HabitActions habit={habit} />
           </>
         )}
       </QueryView>
+      {deferredDays && (
+        <>
+          <HabitCharts habit={habit} days={deferredDays} timeline={timeline} selectedDate={date} onSelectDate={onSelectDate} />
+          <HabitActions habit={habit} />
+        </>
+      )}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
   type HabitDay,
   type LocalDate,
 } from '@tidelle/core';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { formatWeekday } from '../../../i18n/formatters';
@@ -24,6 +25,26 @@ interface HeatMapProps {
   onSelectDate: (date: LocalDate) => void;
 }
 
+interface DayButtonProps extends Pick<HeatMapProps, 'color' | 'onSelectDate'> {
+  dayNumber: number;
+  /** `undefined` before the habit's creation and after today. */
+  state: HabitDay['state'] | undefined;
+  selected: boolean;
+}
+
+const DayButton = memo(function DayButton({ dayNumber, state, color, selected, onSelectDate }: DayButtonProps) {
+  function handlePress() {
+    playHaptic('selection');
+    onSelectDate(fromDayNumber(dayNumber));
+  }
+
+  return (
+    <Pressable testID={`heat-map-cell-${dayNumber}`} tabIndex={-1} disabled={state === undefined} onPress={handlePress} style={styles.cell}>
+      <HeatMapCell state={state ?? 'unscheduled'} color={color} selected={selected} />
+    </Pressable>
+  );
+});
+
 /** One column per week. Cells are a shortcut: the day card's arrows are the accessible control. */
 export function HeatMap({
   label,
@@ -37,27 +58,9 @@ export function HeatMap({
   const states = new Map(days.map(({ dayNumber, state }) => [dayNumber, state]));
   const selectedDayNumber = toDayNumber(selectedDate);
 
-  function selectDay(dayNumber: number) {
-    playHaptic('selection');
-    onSelectDate(fromDayNumber(dayNumber));
-  }
-
   function renderCell(dayNumber: number) {
     return (
-      <Pressable
-        key={dayNumber}
-        testID={`heat-map-cell-${dayNumber}`}
-        tabIndex={-1}
-        disabled={!states.has(dayNumber)}
-        onPress={() => selectDay(dayNumber)}
-        style={styles.cell}
-      >
-        <HeatMapCell
-          state={states.get(dayNumber) ?? 'unscheduled'}
-          color={color}
-          selected={dayNumber === selectedDayNumber}
-        />
-      </Pressable>
+      <DayButton key={dayNumber} dayNumber={dayNumber} state={states.get(dayNumber)} color={color} selected={dayNumber === selectedDayNumber} onSelectDate={onSelectDate} />
     );
   }
 

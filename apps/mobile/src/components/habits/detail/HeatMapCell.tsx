@@ -1,5 +1,4 @@
 import type { HabitDayState } from '@tidelle/core';
-import { memo } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { RADIUS } from '../../../constants/theme';
@@ -13,7 +12,7 @@ interface HeatMapCellProps {
   selected?: boolean;
 }
 
-export const HeatMapCell = memo(function HeatMapCell({ state, color, selected }: HeatMapCellProps) {
+export function HeatMapCell({ state, color, selected }: HeatMapCellProps) {
   const styles = useStyles();
   const stateStyles: Record<HabitDayState, ViewProps['style']> = {
     done: [styles.square, { backgroundColor: color }],
@@ -29,7 +28,7 @@ export const HeatMapCell = memo(function HeatMapCell({ state, color, selected }:
       {selected && <View style={styles.selection} />}
     </View>
   );
-});
+}
 
 const useStyles = createStyles(({ colors }) => ({
   cell: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },

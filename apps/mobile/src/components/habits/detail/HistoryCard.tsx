@@ -24,7 +24,7 @@ import { PagerHeader } from './PagerHeader';
 const WEEK_COUNT = 14;
 const LEGEND_STATES = ['done', 'partial', 'missed', 'skipped'] as const;
 
-interface HistoryCardProps {
+export interface HistoryCardProps {
   habit: Habit;
   days: HabitDay[];
   selectedDate: LocalDate;

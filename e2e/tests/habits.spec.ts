@@ -1,6 +1,7 @@
-import { getWeekday, toDayNumber } from '@tidelle/core';
+import { randomUUID } from 'node:crypto';
+import { getWeekday, listWeekdays, toDayNumber } from '@tidelle/core';
 
-import { createAccount, getDate } from '../support/accounts';
+import { createAccount, getDate, pushRecord } from '../support/accounts';
 import type { Device } from '../support/Device';
 import { expect, test } from '../support/fixtures';
 import { purchasePremium } from '../support/premium';
@@ -8,6 +9,12 @@ import { purchasePremium } from '../support/premium';
 async function startNewHabit(device: Device) {
   await device.tapControl('Habits', 'tab');
   await device.tapControl('New habit');
+}
+
+async function reconnectDevice(device: Device) {
+  await device.setOffline(false);
+  await expect(device.getText('Offline')).toBeHidden();
+  await device.runSync();
 }
 
 test('acceptance 4: a habit created and checked offline reaches a second device in one sync', async ({
@@ -29,14 +36,41 @@ test('acceptance 4: a habit created and checked offline reaches a second device 
   await firstDevice.tapControl('Hips', 'checkbox');
   await firstDevice.expectText('All done for today');
 
-  await firstDevice.setOffline(false);
-  await expect(firstDevice.getText('Offline')).toBeHidden();
-  await firstDevice.runSync();
+  await reconnectDevice(firstDevice);
   await secondDevice.runSync();
 
   await secondDevice.expectText('Stretch');
   await expect(secondDevice.getControl('Neck', 'checkbox')).toBeChecked();
   await expect(secondDevice.getControl('Hips', 'checkbox')).toBeChecked();
+});
+
+test('steps checked on two devices complete the day on both', async ({ openDevice }) => {
+  const account = await createAccount();
+  const id = randomUUID();
+  const steps = ['Neck', 'Hips'].map((title) => ({ id: randomUUID(), title }));
+  await pushRecord(account, 'habit', id, {
+    id,
+    name: 'Stretch',
+    emoji: '🧘',
+    color: '#6C63FF',
+    reminderTime: null,
+    createdAt: new Date().toISOString(),
+    schedules: [
+      { effectiveFrom: getDate(0), weekdays: listWeekdays(0), phases: [], steps, archived: false },
+    ],
+  });
+  const firstDevice = await openDevice(account);
+  const secondDevice = await openDevice(account);
+  await firstDevice.setOffline(true);
+  await firstDevice.tapControl('Neck', 'checkbox');
+  await secondDevice.tapControl('Hips', 'checkbox');
+  await secondDevice.runSync();
+
+  await reconnectDevice(firstDevice);
+  await secondDevice.runSync();
+
+  await firstDevice.expectText('All done for today');
+  await secondDevice.expectText('All done for today');
 });
 
 test('acceptance 5: Monday, Wednesday and Friday make a streak of 3', async ({ openDevice }) => {

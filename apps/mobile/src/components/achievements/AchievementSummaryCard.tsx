@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useAchievements } from '../../hooks/achievements/useAchievements';
 import { Card, Column, QueryFallback, Row, SectionHeader, Text } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
@@ -43,4 +44,4 @@ export function AchievementSummaryCard() {
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: 0 } });
+const styles = StyleSheet.create({ row: { gap: 0, rowGap: SPACING.sm } });

@@ -4,14 +4,13 @@ import {
   calculateBestStreak,
   calculateCompletion,
   getAchievementProgress,
-  getHabitDays,
   getHabitStartDate,
   isAchievementDue,
   normalizeCycles,
   toLocalDate,
   type AchievementMetric,
   type AchievementProgress,
-  type HabitDay,
+  type HabitCheck,
   type LocalDate,
 } from '@tidelle/core';
 import { count } from 'drizzle-orm';
@@ -21,9 +20,9 @@ import type { RecordEditor, RecordKey } from '../RecordEditor';
 import { readPayloads } from '../recordTables';
 import { dayEntries } from '../schema';
 import { listCycles } from './cycleRepository';
-import { parseCheckKey, readCheckedDays } from './habitCheckRepository';
-import { listHabits, readPhaseTimeline } from './habitRepository';
-import { readStreaks } from './streakRepository';
+import { parseCheckKey } from './habitCheckRepository';
+import { listHabits } from './habitRepository';
+import { readStreakDays, readStreaks } from './streakRepository';
 
 type MetricReaders = Partial<Record<AchievementMetric, () => Promise<number>>>;
 
@@ -36,21 +35,28 @@ async function countCycles(queries: Queries): Promise<number> {
   return normalizeCycles(await listCycles(queries)).length;
 }
 
-/** Returns all days of each habit in `habitIds`, or of every habit when it is omitted. */
-async function readHistories(queries: Queries, today: LocalDate, habitIds?: Set<string>) {
-  const habits = (await listHabits(queries)).filter(({ id }) => habitIds?.has(id) ?? true);
-  const timeline = await readPhaseTimeline(queries, today);
-  const histories: HabitDay[][] = [];
-  for (const habit of habits) {
-    const range = { startDate: getHabitStartDate(habit), endDate: today };
-    const checkedDays = await readCheckedDays(queries, range, [habit.id]);
-    histories.push(getHabitDays(habit, checkedDays[habit.id] ?? [], range, timeline));
-  }
-  return histories;
+/** It reads every habit's history, which is short while the achievement is locked. */
+async function countDoneDays(queries: Queries, today: LocalDate): Promise<number> {
+  const habits = await listHabits(queries);
+  const range = { startDate: habits.map(getHabitStartDate).sort()[0] ?? today, endDate: today };
+  const daysByHabit = await readStreakDays(queries, habits, range, today);
+  return calculateCompletion([...daysByHabit.values()].flat()).doneCount;
 }
 
-async function countDoneDays(queries: Queries, today: LocalDate): Promise<number> {
-  return calculateCompletion((await readHistories(queries, today)).flat()).doneCount;
+/** Checking a past day can complete a streak that is not the current one. */
+async function readAffectedStreak(
+  queries: Queries,
+  changedDays: readonly Pick<HabitCheck, 'habitId' | 'date'>[],
+  today: LocalDate,
+): Promise<number> {
+  const habitIds = new Set(changedDays.map(({ habitId }) => habitId));
+  const habits = (await listHabits(queries)).filter(({ id }) => habitIds.has(id));
+  const startDate = changedDays.reduce(
+    (earliest, { date }) => (date < earliest ? date : earliest),
+    today,
+  );
+  const daysByHabit = await readStreakDays(queries, habits, { startDate, endDate: today }, today);
+  return Math.max(0, ...[...daysByHabit.values()].map(calculateBestStreak));
 }
 
 /** Reads a metric only for a locked achievement, and once. A metric without a reader is 0. */
@@ -89,20 +95,16 @@ export async function awardAchievements(
   const { queries } = editor;
   const today = toLocalDate(now);
   const entities = new Set(changedKeys.map(({ entity }) => entity));
-  const habitIds = new Set(
-    changedKeys.flatMap((key) =>
-      key.entity === 'habit' ? key.id : (parseCheckKey(key)?.habitId ?? []),
-    ),
+  const changedDays = changedKeys.flatMap((key) =>
+    key.entity === 'habit' ? { habitId: key.id, date: today } : (parseCheckKey(key) ?? []),
   );
 
   const readers: MetricReaders = {};
   if (entities.has('dayEntry')) readers.dayEntryCount = () => countDayEntries(queries);
   if (entities.has('cycle')) readers.cycleCount = () => countCycles(queries);
-  if (habitIds.size > 0) {
+  if (changedDays.length > 0) {
     readers.doneDayCount = () => countDoneDays(queries, today);
-    // Checking a past day can complete a streak that is not the current one.
-    readers.streak = async () =>
-      Math.max(0, ...(await readHistories(queries, today, habitIds)).map(calculateBestStreak));
+    readers.streak = () => readAffectedStreak(queries, changedDays, today);
   }
 
   const dueAchievements = (await readProgress(queries, readers)).filter(isAchievementDue);

@@ -1,11 +1,13 @@
 import {
+  addDays,
   breaksStreak,
   calculateStreak,
   getHabitDays,
   getHabitStartDate,
-  getTrailingRange,
   isHabitArchived,
+  type DateRange,
   type Habit,
+  type HabitDay,
   type LocalDate,
 } from '@tidelle/core';
 
@@ -13,39 +15,52 @@ import type { Queries } from '../LocalDatabase';
 import { readCheckedDays } from './habitCheckRepository';
 import { listHabits, readPhaseTimeline } from './habitRepository';
 
-const INITIAL_WINDOW_DAYS = 32;
-const WINDOW_GROWTH_FACTOR = 4;
+const INITIAL_LOOKBACK_DAYS = 32;
+const LOOKBACK_GROWTH_FACTOR = 4;
 
 /**
- * Returns each active habit's streak on `endDate`, by habit id. The window widens only for habits
- * whose streak fills it, so the cost follows the length of the streaks and not of the history.
+ * Returns, by habit id, the days of `range` and enough earlier days to hold its first streak whole.
+ * The lookback grows only for a habit whose streak fills it, so the cost follows the length of the
+ * streaks and not of the history.
  */
+export async function readStreakDays(
+  queries: Queries,
+  habits: readonly Habit[],
+  range: DateRange,
+  today: LocalDate,
+): Promise<Map<string, HabitDay[]>> {
+  const daysByHabit = new Map<string, HabitDay[]>();
+  if (habits.length === 0) return daysByHabit;
+  const timeline = await readPhaseTimeline(queries, today);
+  let pendingHabits = habits;
+  let lookbackDays = INITIAL_LOOKBACK_DAYS;
+
+  while (pendingHabits.length > 0) {
+    const readRange = { ...range, startDate: addDays(range.startDate, -lookbackDays) };
+    const habitIds = pendingHabits.map(({ id }) => id);
+    const checkedDays = await readCheckedDays(queries, readRange, habitIds);
+    for (const habit of pendingHabits) {
+      const days = getHabitDays(habit, checkedDays[habit.id] ?? [], readRange, timeline);
+      const includesCreation = readRange.startDate <= getHabitStartDate(habit);
+      if (includesCreation || days.slice(0, lookbackDays).some(breaksStreak))
+        daysByHabit.set(habit.id, days);
+    }
+    pendingHabits = pendingHabits.filter(({ id }) => !daysByHabit.has(id));
+    lookbackDays *= LOOKBACK_GROWTH_FACTOR;
+  }
+  return daysByHabit;
+}
+
+/** Returns each active habit's streak on `date`, by habit id. */
 export async function readStreaks(
   queries: Queries,
-  endDate: LocalDate,
+  date: LocalDate,
   today: LocalDate,
 ): Promise<Record<string, number>> {
-  let pendingHabits = (await listHabits(queries)).filter((habit) => !isHabitArchived(habit));
-  if (pendingHabits.length === 0) return {};
-  const timeline = await readPhaseTimeline(queries, today);
-  const streaks: Record<string, number> = {};
-
-  for (
-    let dayCount = INITIAL_WINDOW_DAYS;
-    pendingHabits.length > 0;
-    dayCount *= WINDOW_GROWTH_FACTOR
-  ) {
-    const range = getTrailingRange(endDate, dayCount);
-    const habitIds = pendingHabits.map(({ id }) => id);
-    const checkedDays = await readCheckedDays(queries, range, habitIds);
-    const unbrokenHabits: Habit[] = [];
-    for (const habit of pendingHabits) {
-      const days = getHabitDays(habit, checkedDays[habit.id] ?? [], range, timeline);
-      streaks[habit.id] = calculateStreak(days);
-      if (getHabitStartDate(habit) < range.startDate && !days.some(breaksStreak))
-        unbrokenHabits.push(habit);
-    }
-    pendingHabits = unbrokenHabits;
-  }
-  return streaks;
+  const habits = (await listHabits(queries)).filter((habit) => !isHabitArchived(habit));
+  const range = { startDate: date, endDate: date };
+  const daysByHabit = await readStreakDays(queries, habits, range, today);
+  return Object.fromEntries(
+    [...daysByHabit].map(([habitId, days]) => [habitId, calculateStreak(days)]),
+  );
 }

@@ -21,7 +21,10 @@ export function HabitDetailScreen({ navigation, route }: ScreenProps<'HabitDetai
   const showHabitsTab = useShowHabitsTab();
   const habitsQuery = useHabits();
   const habit = habitsQuery.data?.find(({ id }) => id === habitId);
-  const selectDate = useCallback((selectedDate: LocalDate) => navigation.setParams({ date: selectedDate }), [navigation]);
+  const selectDate = useCallback(
+    (selectedDate: LocalDate) => navigation.setParams({ date: selectedDate }),
+    [navigation],
+  );
   const editButton = habit && (
     <IconButton
       icon="create-outline"
@@ -44,13 +47,7 @@ export function HabitDetailScreen({ navigation, route }: ScreenProps<'HabitDetai
           <Button label={t('habits.detail.showHabits')} onPress={showHabitsTab} />
         </StateView>
       )}
-      {habit && (
-        <HabitDetail
-          habit={habit}
-          requestedDate={date}
-          onSelectDate={selectDate}
-        />
-      )}
+      {habit && <HabitDetail habit={habit} requestedDate={date} onSelectDate={selectDate} />}
     </Screen>
   );
 }

@@ -71,7 +71,7 @@ it('saves the time from the time picker', async () => {
     },
   });
 
-  await fireEvent(await screen.findByRole('switch', { name: 'Reminder' }), 'valueChange', true);
+  await fireEvent(await screen.findByLabelText('Reminder'), 'valueChange', true);
   await pressControl(/Reminder time/);
   await pressControl('Save');
 

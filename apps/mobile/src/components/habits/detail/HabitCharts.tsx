@@ -15,7 +15,11 @@ export const HabitCharts = memo(function HabitCharts({ timeline, ...props }: Hab
   return (
     <>
       <HistoryCard {...props} />
-      <PhaseCompletionCard title={t('habits.insights.habitPhaseTitle')} days={props.days.slice(-RECENT_DAY_COUNT)} timeline={timeline} />
+      <PhaseCompletionCard
+        title={t('habits.insights.habitPhaseTitle')}
+        days={props.days.slice(-RECENT_DAY_COUNT)}
+        timeline={timeline}
+      />
     </>
   );
 });

@@ -65,7 +65,13 @@ export function HabitDetail({ habit, requestedDate, onSelectDate }: HabitDetailP
       </QueryView>
       {deferredDays && (
         <>
-          <HabitCharts habit={habit} days={deferredDays} timeline={timeline} selectedDate={date} onSelectDate={onSelectDate} />
+          <HabitCharts
+            habit={habit}
+            days={deferredDays}
+            timeline={timeline}
+            selectedDate={date}
+            onSelectDate={onSelectDate}
+          />
           <HabitActions habit={habit} />
         </>
       )}

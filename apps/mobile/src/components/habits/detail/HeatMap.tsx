@@ -32,14 +32,26 @@ interface DayButtonProps extends Pick<HeatMapProps, 'color' | 'onSelectDate'> {
   selected: boolean;
 }
 
-const DayButton = memo(function DayButton({ dayNumber, state, color, selected, onSelectDate }: DayButtonProps) {
+const DayButton = memo(function DayButton({
+  dayNumber,
+  state,
+  color,
+  selected,
+  onSelectDate,
+}: DayButtonProps) {
   function handlePress() {
     playHaptic('selection');
     onSelectDate(fromDayNumber(dayNumber));
   }
 
   return (
-    <Pressable testID={`heat-map-cell-${dayNumber}`} tabIndex={-1} disabled={state === undefined} onPress={handlePress} style={styles.cell}>
+    <Pressable
+      testID={`heat-map-cell-${dayNumber}`}
+      tabIndex={-1}
+      disabled={state === undefined}
+      onPress={handlePress}
+      style={styles.cell}
+    >
       <HeatMapCell state={state ?? 'unscheduled'} color={color} selected={selected} />
     </Pressable>
   );
@@ -60,7 +72,14 @@ export function HeatMap({
 
   function renderCell(dayNumber: number) {
     return (
-      <DayButton key={dayNumber} dayNumber={dayNumber} state={states.get(dayNumber)} color={color} selected={dayNumber === selectedDayNumber} onSelectDate={onSelectDate} />
+      <DayButton
+        key={dayNumber}
+        dayNumber={dayNumber}
+        state={states.get(dayNumber)}
+        color={color}
+        selected={dayNumber === selectedDayNumber}
+        onSelectDate={onSelectDate}
+      />
     );
   }
 

@@ -88,4 +88,7 @@ export function HistoryCard({ habit, days, selectedDate, onSelectDate }: History
   );
 }
 
-const styles = StyleSheet.create({ legend: { columnGap: SPACING.md }, swatch: { width: 14 } });
+const styles = StyleSheet.create({
+  legend: { gap: SPACING.md, rowGap: SPACING.xs },
+  swatch: { width: 14 },
+});

@@ -99,6 +99,7 @@ const terms = {
 export const legal = {
   termsLink: 'Terms',
   privacyLink: 'Privacy',
+  contactTitle: 'Questions or requests',
   updatedOn: 'Updated {{date}}',
   privacy,
   terms,

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { SupportContactRow } from '../../components/circle/SupportContactRow';
 import {
   ArticleSection,
   Column,
+  ListGroup,
   Screen,
   ScreenHeader,
   Text,
@@ -10,6 +12,7 @@ import {
 } from '../../components/common';
 import { DisclaimerPoints } from '../../components/cycle/DisclaimerPoints';
 import { SPACING, type Tone } from '../../constants/theme';
+import { useSupportEmail } from '../../hooks/circle/useSupportEmail';
 import type { legal } from '../../i18n/en';
 import { formatDate } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/RootStack';
@@ -37,6 +40,7 @@ const SECTION_ICONS: Record<SectionId, { icon: IconName; tone: Tone }> = {
 export function LegalScreen({ route }: ScreenProps<'Legal'>) {
   const { t } = useTranslation();
   const { document } = route.params;
+  const supportEmail = useSupportEmail();
   const { title, heading, intro, sections } = t(`legal.${document}`, { returnObjects: true });
   return (
     <Screen tint="primary" header={<ScreenHeader title={title} />}>
@@ -50,6 +54,11 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>) {
       {Object.entries(sections).map(([sectionId, section]) => (
         <ArticleSection key={sectionId} {...SECTION_ICONS[sectionId as SectionId]} {...section} />
       ))}
+      {supportEmail !== null && (
+        <ListGroup title={t('legal.contactTitle')}>
+          <SupportContactRow />
+        </ListGroup>
+      )}
       <Text variant="caption" color="textMuted" align="center">
         {t('legal.updatedOn', { date: formatDate(REVISION_DATE, 'dayMonthYear') })}
       </Text>

@@ -1,4 +1,5 @@
 import type { AchievementCode } from '@tidelle/core';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { HABIT_COLORS, RADIUS } from '../../constants/theme';
@@ -21,10 +22,15 @@ interface AchievementEmblemProps {
 }
 
 export function AchievementEmblem({ code, earned, size }: AchievementEmblemProps) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { icon, color } = EMBLEMS[code];
   return (
-    <View style={{ width: size, height: size }}>
+    <View
+      role="img"
+      aria-label={t(earned ? 'achievements.earned' : 'achievements.locked')}
+      style={{ width: size, height: size }}
+    >
       {earned && <View style={[styles.circle, styles.halo, { backgroundColor: color }]} />}
       <View
         style={[

@@ -17,14 +17,9 @@ export function AchievementSummaryCard() {
   const query = useAchievements();
   if (!query.data) return <QueryFallback query={query} skeletonHeights={[156]} />;
 
-  const title = t('achievements.title');
-  const detail = formatEarnedCount(query.data);
   return (
-    <Card
-      aria-label={t('habits.labelledValue', { label: title, value: detail })}
-      onPress={() => navigation.navigate('Achievements')}
-    >
-      <SectionHeader title={title} detail={detail} />
+    <Card onPress={() => navigation.navigate('Achievements')}>
+      <SectionHeader title={t('achievements.title')} detail={formatEarnedCount(query.data)} />
       <Row align="flex-start" wrap style={styles.row}>
         {query.data.map(({ code, earnedAt }) => (
           <Column

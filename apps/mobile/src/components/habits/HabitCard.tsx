@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  calculateCompletion,
   findDayState,
   getHabitDays,
   getVisibleHabitPhases,
@@ -13,10 +12,9 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useHabitChecks } from '../../hooks/habits/useCheckedDays';
-import { joinDetails, useScheduleText } from '../../hooks/habits/useScheduleText';
+import { useScheduleText } from '../../hooks/habits/useScheduleText';
 import { useProfile } from '../../hooks/useProfile';
 import { Badge, Card, Column } from '../common';
-import { formatCompletion } from './formatCompletion';
 import { HabitHeading } from './HabitHeading';
 import { WeekDots } from './WeekDots';
 
@@ -42,22 +40,17 @@ export function HabitCard({ habit, week, timeline, cycleStatus, pastStreak }: Ha
   const description = inactiveReason ?? formatSchedule(draft);
   const phases = getVisibleHabitPhases(draft.phases, hideFertileDays);
   const badgePhase = inactiveReason !== null && phases.length === 1 ? phases[0] : undefined;
-  const label = joinDetails([
-    habit.name,
-    description,
-    t('habits.streak', { streak }),
-    formatCompletion(calculateCompletion(days)),
-  ]);
 
   return (
-    <Card
-      aria-label={label}
-      onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id })}
-    >
+    <Card onPress={() => navigation.navigate('HabitDetail', { habitId: habit.id })}>
       <HabitHeading habit={habit} description={description}>
         <Column gap="xs" align="flex-end">
           {badgePhase && <Badge tone={badgePhase} label={t(`cycle.shortPhases.${badgePhase}`)} />}
-          {streak > 0 && <Badge tone="warning" icon="flame" label={String(streak)} />}
+          {streak > 0 && (
+            <Column role="img" aria-label={t('habits.streak', { streak })}>
+              <Badge tone="warning" icon="flame" label={String(streak)} />
+            </Column>
+          )}
         </Column>
       </HabitHeading>
       {days.some(({ state }) => state !== 'unscheduled') && (

@@ -39,3 +39,9 @@ it('omits the fertile phase when fertile days are hidden', async () => {
 
   expect(screen.queryByLabelText(/^Fertile/)).not.toBeOnTheScreen();
 });
+
+it('displays no phases while predictions are paused', async () => {
+  await openInsights('2026-09-03', { pausedSince: '2026-11-09', pauseReason: 'other' });
+
+  expect(screen.queryByText('Habits by phase')).not.toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { PHASE_COLORS } from '../../constants/theme';
+import { useCycleStatus } from '../../hooks/cycle/useCycleHistory';
 import { useProfile } from '../../hooks/useProfile';
 import { Card, SectionHeader, Text } from '../common';
 import { CompletionRow } from './CompletionRow';
@@ -22,8 +23,11 @@ interface PhaseCompletionCardProps {
 export function PhaseCompletionCard({ title, days, timeline }: PhaseCompletionCardProps) {
   const { t } = useTranslation();
   const { hideFertileDays } = useProfile();
-  const cycleCount = countCyclesWithHabitDays(days, timeline);
+  const { kind } = useCycleStatus();
+  // No phase is displayed while the period is late or predictions are paused.
+  if (kind === 'late' || kind === 'paused') return null;
 
+  const cycleCount = countCyclesWithHabitDays(days, timeline);
   if (cycleCount < MIN_HABIT_PATTERN_CYCLES) {
     return (
       <Card>

@@ -1,10 +1,11 @@
-import { getWeekday, type HabitDay, type HabitDayState } from '@tidelle/core';
+import { calculateCompletion, getWeekday, type HabitDay, type HabitDayState } from '@tidelle/core';
 import { View } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { formatWeekday } from '../../i18n/formatters';
 import { Column, Icon, Row, Text } from '../common';
+import { formatCompletion } from './formatCompletion';
 
 const DOT_SIZE = 26;
 
@@ -52,10 +53,9 @@ function DayDot({ state, color, isToday }: DayDotProps) {
   }
 }
 
-/** Decorative: the enclosing card carries the spoken summary. */
 export function WeekDots({ days, color, todayNumber }: WeekDotsProps) {
   return (
-    <Row aria-hidden justify="space-around">
+    <Row role="img" aria-label={formatCompletion(calculateCompletion(days))} justify="space-around">
       {days.map(({ dayNumber, state }) => {
         const isToday = dayNumber === todayNumber;
         return (

@@ -135,6 +135,8 @@ export const achievements = {
   title: 'Achievements',
   earnedCount: '{{earnedCount}} of {{totalCount}} earned',
   keepHint: 'Once earned, they’re yours to keep.',
+  earned: 'Earned',
+  locked: 'Locked',
   earnedOn: 'Earned {{date}}',
   celebration: 'New achievement',
   dismiss: 'Dismiss achievement',

@@ -79,7 +79,7 @@ test('paywall without a store or a session', async ({ openDevice }) => {
   await device.callService('billing', 'setMode', 'unavailable');
   await device.openScreen('Paywall');
   await captureState(device, 'paywall-store-unavailable', 'Try again');
-  await device.callService('session', 'discardToken');
+  await device.callService('session', 'rejectToken', 'expired-token');
   await device.captureScreen('paywall-session-expired');
 });
 

@@ -38,3 +38,16 @@ it('offers an ended period when an open one would merge with the next', () => {
     endDate: '2026-10-25',
   });
 });
+
+it.each([
+  [null, 'start'],
+  ['2026-11-10', 'extend'],
+])(
+  'on day 12 of an open period with last bleeding date %s offers %s',
+  (lastBleedingDate, expectedKind) => {
+    expect(
+      getFlowPrompt([{ ...buildCycle('2026-11-01'), lastBleedingDate }], '2026-11-12', 'light')
+        ?.kind,
+    ).toBe(expectedKind);
+  },
+);

@@ -1,7 +1,13 @@
-import { addDays, countDaysBetween, type LocalDate } from '../dates/localDate';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
 import type { Flow } from '../dayEntries/dayEntry';
-import { normalizeCycles } from './normalizeCycles';
-import { OPEN_PERIOD_DAYS } from './periods';
+import { continuesPeriod, normalizeCycles } from './normalizeCycles';
+import {
+  calculatePeriodLength,
+  getCycleDay,
+  getDisplayedPeriodLength,
+  isPeriodOpen,
+  OPEN_PERIOD_DAYS,
+} from './periods';
 import type { Cycle, Period } from './types';
 
 const EXTENSION_DAYS = 2;
@@ -21,15 +27,15 @@ export function getFlowPrompt(
 
   const previous = periods.findLast((period) => period.startDate <= date);
   if (previous) {
-    const { startDate, endDate } = previous;
-    const daysAfterEnd = countDaysBetween(
-      endDate ?? addDays(startDate, OPEN_PERIOD_DAYS - 1),
-      date,
-    );
-    if (daysAfterEnd <= 0) return null;
+    const { startDate } = previous;
+    const daysAfterEnd =
+      getCycleDay(startDate, date) -
+      getDisplayedPeriodLength(previous, calculatePeriodLength(periods));
+    if (daysAfterEnd <= 0 || isPeriodOpen(previous, date)) return null;
     if (daysAfterEnd <= EXTENSION_DAYS) {
       return { kind: 'extend', period: { startDate, endDate: date }, previousStartDate: startDate };
     }
+    if (continuesPeriod(previous, date)) return null;
   }
 
   const next = periods.find((period) => period.startDate > date);

@@ -4,6 +4,7 @@ export * from './cycleStatus';
 export * from './flowPrompt';
 export * from './lateSituation';
 export * from './normalizeCycles';
+export * from './pauses';
 export * from './periods';
 export * from './phases';
 export * from './predictCycle';

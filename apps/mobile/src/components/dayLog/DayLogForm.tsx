@@ -6,13 +6,14 @@ import {
   sanitizeText,
   type DayEntry,
 } from '@tidelle/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveDayEntry } from '../../hooks/cycle/useSaveDayEntry';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRecordMutation } from '../../hooks/useRecordMutation';
+import { pickChangedValues } from '../../services/forms/changedValues';
 import { Button, FieldError, Screen, TextField } from '../common';
 import { FlowPicker } from './FlowPicker';
 import { MoodPicker } from './MoodPicker';
@@ -31,19 +32,18 @@ export function DayLogForm({ header, entry, rankedSymptoms }: DayLogFormProps) {
     formState: { errors, isDirty },
     handleSubmit,
   } = useForm({ defaultValues: { ...entry, note: entry.note ?? '' } });
+  const [initialEntry] = useState(entry);
   const closeScreen = useDiscardGuard(isDirty);
   const saveEntry = useSaveDayEntry(entry);
   const clearEntry = useRecordMutation((editor) => editor.deleteRecords('dayEntry', [entry.date]), {
     undoMessage: t('dayLog.cleared'),
   });
   const submitForm = handleSubmit((values) => {
-    // An unchanged form must not overwrite a version that was pulled while it was open.
-    if (isDirty)
-      saveEntry.mutate(
-        { ...values, note: sanitizeText(values.note) || null },
-        { onSuccess: closeScreen },
-      );
-    else closeScreen();
+    const changes = pickChangedValues(
+      { ...values, note: sanitizeText(values.note) || null },
+      initialEntry,
+    );
+    saveEntry.mutate({ ...entry, ...changes }, { onSuccess: closeScreen });
   });
 
   return (

@@ -3,6 +3,7 @@ import {
   BLEEDING_FLOWS,
   normalizeCycles,
   OPEN_PERIOD_DAYS,
+  overlapsPause,
   validatePeriod,
   type Cycle,
   type LocalDate,
@@ -67,15 +68,16 @@ export async function savePeriod(
   const periodError = validatePeriod(period, normalizeCycles(otherRows), today);
   if (periodError) throw new PeriodValidationError(periodError);
 
-  const { pausedSince } = await readProfile(editor.queries);
-  const startsDuringPause = pausedSince !== null && period.startDate >= pausedSince;
+  const isNewPausedCycle =
+    previousStartDate === undefined &&
+    overlapsPause(period.startDate, otherRows, await readProfile(editor.queries));
   const previousRow = cycleRows.find((row) => row.startDate === previousStartDate);
   const obsoleteIds = cycleRows.map((row) => row.startDate).filter((id) => id !== period.startDate);
   await editor.deleteRecords('cycle', obsoleteIds);
   await editor.saveRecord('cycle', {
     startDate: period.startDate,
     endDate: period.endDate,
-    excluded: excluded ?? (startsDuringPause || cycleRows.some((row) => row.excluded)),
+    excluded: excluded ?? (isNewPausedCycle || cycleRows.some((row) => row.excluded)),
     lengthConfirmed: previousRow?.lengthConfirmed ?? false,
     loggedOn: previousRow?.loggedOn ?? today,
   });

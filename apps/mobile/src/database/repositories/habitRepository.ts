@@ -2,6 +2,7 @@ import {
   applyHabitDraft,
   createPhaseTimeline,
   setHabitArchived,
+  toHabitDraft,
   type Habit,
   type HabitDraft,
   type LocalDate,
@@ -15,6 +16,14 @@ import { habits } from '../schema';
 import { listCycles } from './cycleRepository';
 import { deleteHabitChecks, readCheckedDays } from './habitCheckRepository';
 import { readProfile } from './profileRepository';
+
+interface HabitEdit {
+  habitId: string;
+  draft: HabitDraft;
+  /** The fields of `draft` to apply when the habit is already stored. */
+  changes?: Partial<HabitDraft>;
+  now: Date;
+}
 
 /** Returns every habit, archived ones included, oldest first. */
 export function listHabits(queries: Queries): Promise<Habit[]> {
@@ -51,12 +60,13 @@ async function readHabit(queries: Queries, habitId: string): Promise<Habit | und
 /** Updates the habit `habitId`, or creates it at `now` when it does not exist. */
 export async function saveHabit(
   editor: RecordEditor,
-  { habitId, draft, now }: { habitId: string; draft: HabitDraft; now: Date },
+  { habitId, draft, changes = draft, now }: HabitEdit,
   today: LocalDate,
 ): Promise<void> {
   const storedHabit = await readHabit(editor.queries, habitId);
   const habit = storedHabit ?? { id: habitId, createdAt: now.toISOString(), schedules: [] };
-  await editor.saveRecord('habit', applyHabitDraft(habit, draft, today));
+  const mergedDraft = storedHabit ? { ...toHabitDraft(storedHabit), ...changes } : draft;
+  await editor.saveRecord('habit', applyHabitDraft(habit, mergedDraft, today));
 }
 
 export async function updateHabitArchived(

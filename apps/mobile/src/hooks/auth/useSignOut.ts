@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { countUnsyncedRecords } from '../../database/repositories/syncRepository';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { confirmStoredReceipt } from '../../services/billing/subscriptionCache';
 import { useDialog } from '../useDialog';
 
 /** Syncs, asks for confirmation with the count of unsynced changes, then erases local data. */
 export function useSignOut() {
   const { t } = useTranslation();
-  const { api, database, session, sync } = useRuntime();
+  const runtime = useRuntime();
+  const { api, database, session, sync } = runtime;
   const { requestConfirmation } = useDialog();
 
   return useMutation({
@@ -17,11 +19,15 @@ export function useSignOut() {
       await sync.runSync();
       const { pendingCount, rejectedCount } = await database.read(countUnsyncedRecords);
       const count = pendingCount + rejectedCount;
+      const message = count > 0 ? t('auth.signOut.unsynced', { count }) : t('auth.signOut.synced');
+      const hasUnconfirmedPurchase = !(await confirmStoredReceipt(runtime));
       const isConfirmed = await requestConfirmation({
         title: t(`auth.signOut.title.${scope}`),
-        message: count > 0 ? t('auth.signOut.unsynced', { count }) : t('auth.signOut.synced'),
+        message: hasUnconfirmedPurchase
+          ? `${message} ${t('auth.signOut.unconfirmedPurchase')}`
+          : message,
         confirmLabel: t('auth.signOut.confirm'),
-        isDestructive: count > 0,
+        isDestructive: count > 0 || hasUnconfirmedPurchase,
       });
       if (!isConfirmed) return;
 

@@ -38,6 +38,8 @@ export const auth = {
     synced: 'Your data will be removed from this phone. It comes back when you sign in again.',
     unsynced_one: '{{count}} change hasn’t synced yet and will be lost if you sign out now.',
     unsynced_other: '{{count}} changes haven’t synced yet and will be lost if you sign out now.',
+    unconfirmedPurchase:
+      'Your Premium purchase isn’t linked to this account yet. Stay signed in until it is.',
     confirm: 'Sign out',
   },
 } as const;

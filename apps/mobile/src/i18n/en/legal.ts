@@ -10,7 +10,10 @@ const privacy = {
         'Your email or Apple sign-in, and your display name if you choose one.',
         'What you log or import: periods, flow, moods, symptoms, notes and habits. We ask for your consent first.',
         'Your settings and time zone.',
-        'Your Circle posts, reports and blocks, and your share links.',
+        'Your Circle posts, reports and blocks.',
+        'Your share links and, while you have one, the predicted dates it shows.',
+        'Encrypted access keys, if you use Apple sign-in or Google Calendar.',
+        'When you delete a log or a period, we keep its date and nothing else, so your other phones delete it too.',
         'Your plan, its dates and the store’s purchase number. We never see your card.',
       ],
     },
@@ -35,7 +38,7 @@ const privacy = {
       items: [
         'A hosting provider runs our server, and an email provider delivers your sign-in codes.',
         'Apple or Google takes your payment, and Apple confirms who you are if you sign in with it. Neither receives what you log.',
-        'If you connect Google Calendar, we read event titles and times, keep them for up to 24 hours and never change them.',
+        'If you connect Google Calendar, we read event titles and times, and never change them. Our server keeps them for up to 24 hours, and your phone removes older ones when you open Tidelle.',
       ],
     },
     logging: {
@@ -48,6 +51,7 @@ const privacy = {
         'Correct or export your logs at any time, for free.',
         'We keep your data until you delete your account in Settings. That also withdraws your consent.',
         'Deleting removes your logs, posts and links from our database straight away. We keep a random account number, so your other phones erase their copies too.',
+        'Backups, and the Apple or Google keys we need to end those connections, are gone within 30 days. Moderation decisions stay, with no link to you.',
         'You can complain to the data protection authority where you live.',
       ],
     },

@@ -128,6 +128,15 @@ describe('rejected token', () => {
     expect(screen.getByText('Day 10')).toBeOnTheScreen();
   });
 
+  it('erases local data when the account is deleted later', async () => {
+    const device = await launchWithRejectedToken();
+    device.api.setFailure('GET /account', 401, 'account_deleted');
+
+    await device.restart();
+
+    await waitFor(() => expect(device.runtime.session.store.getState().account).toBeNull());
+  });
+
   it('returns to Today after the owner signs in again', async () => {
     await launchWithRejectedToken();
 

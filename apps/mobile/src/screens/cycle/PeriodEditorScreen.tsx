@@ -38,7 +38,8 @@ export function PeriodEditorScreen({ route }: ScreenProps<'PeriodEditor'>) {
     undoMessage: t('cycle.editor.deleted'),
   });
   const submitForm = handleSubmit(({ period, excluded }) => {
-    if (period)
+    if (cycle && !formState.isDirty) closeScreen();
+    else if (period)
       savePeriod.mutate(
         { period, excluded, previousStartDate: cycle?.startDate },
         { onSuccess: closeScreen },

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { DayEntry } from '@tidelle/core';
 
+import { pullRecord } from '../../../test/notifications';
 import { fillField, launchApp, pressControl, type TestDevice } from '../../../test/TestDevice';
 import { listCycles } from '../../database/repositories/cycleRepository';
 import { listDayEntries } from '../../database/repositories/dayEntryRepository';
@@ -148,4 +149,18 @@ it('keeps the text when the database write fails', async () => {
 
   expect(await screen.findByText(/That didn’t work/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Unsaved');
+});
+
+it('keeps a field that was pulled while the form was open', async () => {
+  const device = await openDayLog();
+  await pressControl('Calm', 'radio');
+  await pullRecord(device, {
+    entity: 'dayEntry',
+    id: TODAY,
+    payload: { date: TODAY, flow: null, mood: null, symptoms: [], note: 'Remote note' },
+  });
+
+  await saveEntry();
+
+  expect(await readEntries(device)).toMatchObject([{ mood: 'calm', note: 'Remote note' }]);
 });

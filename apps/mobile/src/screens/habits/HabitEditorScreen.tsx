@@ -27,24 +27,28 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRecordMutation } from '../../hooks/useRecordMutation';
 import type { ScreenProps } from '../../navigation/RootStack';
 import { useRuntime } from '../../runtime/RuntimeContext';
+import { pickChangedValues } from '../../services/forms/changedValues';
 
 export function HabitEditorScreen({ route: { params } }: ScreenProps<'HabitEditor'>) {
   const { t } = useTranslation();
   const { clock } = useRuntime();
   const isNew = params.habitId === undefined;
+  const initialDraft = params.draft ?? EMPTY_HABIT_DRAFT;
   const [habitId] = useState(() => params.habitId ?? randomUUID());
   const {
     control,
     formState: { errors, isDirty },
     handleSubmit,
-  } = useForm<HabitDraft>({ defaultValues: params.draft ?? EMPTY_HABIT_DRAFT });
+  } = useForm<HabitDraft>({ defaultValues: initialDraft });
   const nameRules = useHabitTextRules(t('habits.editor.nameMissing'));
   const closeScreen = useDiscardGuard(isDirty);
   const saveMutation = useRecordMutation(saveHabit);
   const submitForm = handleSubmit((draft) => {
-    // An unchanged form must not overwrite a version that was pulled while it was open.
     if (isNew || isDirty)
-      saveMutation.mutate({ habitId, draft, now: clock.getNow() }, { onSuccess: closeScreen });
+      saveMutation.mutate(
+        { habitId, draft, changes: pickChangedValues(draft, initialDraft), now: clock.getNow() },
+        { onSuccess: closeScreen },
+      );
     else closeScreen();
   });
 

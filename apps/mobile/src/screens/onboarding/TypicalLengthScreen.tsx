@@ -6,11 +6,14 @@ import { OnboardingHeader } from '../../components/auth/OnboardingHeader';
 import { Banner, Button, IconTile, Screen, Text } from '../../components/common';
 import { CycleLengthStepper } from '../../components/cycle/CycleLengthStepper';
 import { useFinishOnboarding } from '../../hooks/auth/useOnboarding';
+import { useProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../navigation/RootStack';
 
 export function TypicalLengthScreen({ navigation, route }: ScreenProps<'TypicalLength'>) {
   const { t } = useTranslation();
-  const [cycleLength, setCycleLength] = useState(DEFAULT_CYCLE_LENGTH);
+  const [cycleLength, setCycleLength] = useState(
+    useProfile().typicalCycleLength ?? DEFAULT_CYCLE_LENGTH,
+  );
   const { mutate, isPending } = useFinishOnboarding();
   const finishOnboarding = (typicalCycleLength: number | null) =>
     mutate({ startDate: route.params.startDate, typicalCycleLength });

@@ -90,7 +90,7 @@ it('offers no purchase without a session', async () => {
   await launchPaywall();
   await screen.findByText(/^Subscribe for/);
 
-  await act(() => device.runtime.session.discardToken());
+  await act(() => device.runtime.session.rejectToken('test-token'));
 
   expect(screen.queryByText(/^Subscribe for/)).toBeNull();
 });

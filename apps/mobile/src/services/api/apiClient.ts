@@ -1,10 +1,8 @@
 import { createClient, type Client } from '@tidelle/api-client';
 import { isAxiosError } from 'axios';
-import { t } from 'i18next';
 
+import { eraseDeletedAccount, isAccountDeleted } from '../auth/deletedAccount';
 import type { SessionManager } from '../auth/SessionManager';
-import { showToast } from '../feedback/toast';
-import { getApiError } from './apiError';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -25,12 +23,8 @@ export function createApiClient(baseURL: string, session: SessionManager): Clien
       isAxiosError(error) &&
       error.response?.status === 401 &&
       error.config?.headers.Authorization === `Bearer ${token}`;
-    if (isTokenRejected && getApiError(error).code === 'account_deleted') {
-      await session.eraseLocalData();
-      showToast({ message: t('errors.api.account_deleted'), kind: 'info' });
-    } else if (isTokenRejected) {
-      await session.discardToken();
-    }
+    if (isTokenRejected && isAccountDeleted(error)) await eraseDeletedAccount(session);
+    else if (isTokenRejected) await session.rejectToken(token);
     throw error;
   });
   return client;

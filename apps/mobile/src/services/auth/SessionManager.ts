@@ -26,7 +26,7 @@ export class SessionManager {
   ) {}
 
   async restoreSession(): Promise<void> {
-    const account = await this.database.read((queries) => readLocalValue(queries, OWNER_ACCOUNT));
+    const account = await this.readOwner();
     // The iOS keychain survives an uninstall, so a token without an owner is obsolete.
     if (!account) await this.secureStorage.removeItem('sessionToken');
     this.store.setState({ account, token: await this.secureStorage.getItem('sessionToken') });
@@ -39,7 +39,10 @@ export class SessionManager {
 
   /** Erases another owner's local data first; the caller obtains confirmation. */
   async startSession({ account, token }: Session): Promise<void> {
-    if (this.isOwnedByOtherAccount(account.id)) await this.eraseLocalData();
+    // The stored owner is read because a failed erasure leaves data without a signed-in account.
+    const owner = await this.readOwner();
+    if (owner && owner.id !== account.id) await this.eraseLocalData();
+    await this.secureStorage.removeItem('rejectedToken');
     await this.secureStorage.setItem('sessionToken', token);
     await this.database.write((queries) => writeLocalValue(queries, OWNER_ACCOUNT, account));
     this.store.setState({ account, token });
@@ -53,8 +56,10 @@ export class SessionManager {
     if (isOwner()) this.store.setState({ account });
   }
 
-  async discardToken(): Promise<void> {
+  /** The token is kept only so that the server can later report `account_deleted` for it. */
+  async rejectToken(token: string): Promise<void> {
     this.store.setState({ token: null });
+    await this.secureStorage.setItem('rejectedToken', token);
     await this.secureStorage.removeItem('sessionToken');
   }
 
@@ -63,7 +68,8 @@ export class SessionManager {
     const eraseHandlers = [...this.eraseHandlers];
     this.store.setState({ account: null, token: null });
     await this.database.erase();
-    await this.discardToken();
+    await this.secureStorage.removeItem('sessionToken');
+    await this.secureStorage.removeItem('rejectedToken');
     await Promise.all(eraseHandlers.map(async (handler) => handler()));
   }
 
@@ -71,5 +77,9 @@ export class SessionManager {
   addEraseHandler(handler: EraseHandler): () => void {
     this.eraseHandlers.add(handler);
     return () => this.eraseHandlers.delete(handler);
+  }
+
+  private readOwner(): Promise<Account | null> {
+    return this.database.read((queries) => readLocalValue(queries, OWNER_ACCOUNT));
   }
 }

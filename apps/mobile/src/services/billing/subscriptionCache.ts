@@ -43,6 +43,17 @@ export async function saveReceiptResult(runtime: Runtime, result: ReceiptResult)
   if (result.kind !== 'unconfirmed') await saveLocalValue(runtime, UNCONFIRMED_RECEIPT, null);
 }
 
+/** Resolves to false when a paid receipt still has not reached the server. */
+export async function confirmStoredReceipt(runtime: Runtime): Promise<boolean> {
+  const receipt = await runtime.database.read((queries) =>
+    readLocalValue(queries, UNCONFIRMED_RECEIPT),
+  );
+  if (receipt === null) return true;
+  const result = await sendReceipt(runtime, receipt);
+  await saveReceiptResult(runtime, result);
+  return result.kind !== 'unconfirmed';
+}
+
 /** Submitting the device's receipt also makes the server read the store's current state. */
 async function refreshSubscription(
   runtime: Runtime,

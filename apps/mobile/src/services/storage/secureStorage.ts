@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-type SecretName = 'sessionToken' | 'databaseKey';
+type SecretName = 'sessionToken' | 'rejectedToken' | 'databaseKey';
 
 export interface SecureStorage {
   /** Resolves to `null` for a missing value and rejects when the read fails. */

@@ -47,7 +47,7 @@ const COLUMN_HEADINGS = {
   dripBleeding: ['bleeding.value'],
 };
 
-export type ColumnName = keyof typeof COLUMN_HEADINGS;
+type ColumnName = keyof typeof COLUMN_HEADINGS;
 export type ColumnIndexes = Partial<Record<ColumnName, number>>;
 
 const COLUMN_KEYWORDS = Object.entries(COLUMN_HEADINGS).map(

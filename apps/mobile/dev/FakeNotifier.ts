@@ -34,7 +34,8 @@ export class FakeNotifier implements Notifier {
       : { permission: 'undetermined', pending: [], delivered: [] };
   }
 
-  schedule(request: NotificationRequest): Promise<void> {
+  async schedule(request: NotificationRequest): Promise<void> {
+    await this.cancel(request.id);
     const { trigger } = request;
     if (trigger.kind === 'immediate') this.state.delivered.push(request);
     else
@@ -44,7 +45,6 @@ export class FakeNotifier implements Notifier {
           trigger.kind === 'date' ? toInstant(trigger.date, trigger.time).getTime() : null,
       });
     this.updateState();
-    return Promise.resolve();
   }
 
   cancel(id: string): Promise<void> {

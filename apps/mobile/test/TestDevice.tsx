@@ -91,8 +91,9 @@ export class TestDevice {
   async launch(): Promise<void> {
     this.mountedApp = undefined;
     onlineManager.setOnline(this.api.isReachable);
+    // A new services object gets a new runtime, as a new process does.
     await render(
-      <App services={this.services}>
+      <App services={{ ...this.services }}>
         <AppObserver
           onMount={(app) => {
             this.mountedApp = app;

@@ -10,6 +10,9 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-audio', () => require('./expoAudioMock'));
 jest.mock('expo-notifications', () => require('./expoNotificationsMock'));

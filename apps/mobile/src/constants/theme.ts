@@ -108,6 +108,7 @@ export const HABIT_COLORS = [
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { control: 14, card: 20, sheet: 28, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
+export const MAX_FONT_SCALE = 2;
 export const ANIMATION_DURATION_MS = 300;
 
 export const TYPOGRAPHY = {

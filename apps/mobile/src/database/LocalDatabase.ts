@@ -13,9 +13,9 @@ const CONNECTION_PRAGMAS = [
   'PRAGMA cache_size = -16000',
 ];
 
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
-export interface DatabaseConnection {
+interface DatabaseConnection {
   /** Each row is an array of column values. */
   queryRows(statement: string, parameters: SqlValue[]): Promise<unknown[][]>;
   close(): Promise<void>;
@@ -75,6 +75,13 @@ export class LocalDatabase {
   /** Runs `operation` in a transaction. Synced tables are written through `RecordStore`. */
   write<Result>(operation: (queries: Queries) => Promise<Result>): Promise<Result> {
     return this.runExclusive((orm) => orm.transaction(operation));
+  }
+
+  close(): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.handle?.connection.close();
+      this.handle = null;
+    });
   }
 
   erase(): Promise<void> {

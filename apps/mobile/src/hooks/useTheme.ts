@@ -5,6 +5,9 @@ import { THEMES, type Theme } from '../constants/theme';
 
 export const ThemeContext = createContext(THEMES.light);
 
+/** The system text scale, read once for the whole tree. */
+export const FontScaleContext = createContext(1);
+
 export function useTheme(): Theme {
   return use(ThemeContext);
 }

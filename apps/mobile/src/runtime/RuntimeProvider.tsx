@@ -14,11 +14,13 @@ interface RuntimeProviderProps {
   children: ReactNode;
 }
 
+// An error retry or Android's activity recreation remounts the tree within one process, which must
+// keep its single database connection and audio player.
+const runtimesByServices = new WeakMap<AppServices, Runtime>();
+
 async function loadRuntime(services: AppServices): Promise<Runtime> {
-  const [runtime] = await Promise.all([
-    createRuntime(services),
-    loadAsync({ ...FONT_ASSETS, ...Ionicons.font }),
-  ]);
+  const runtime = runtimesByServices.get(services) ?? (await createRuntime(services));
+  runtimesByServices.set(services, runtime);
   await prefetchStartupQueries(runtime);
   return runtime;
 }
@@ -28,8 +30,8 @@ export function RuntimeProvider({ services, children }: RuntimeProviderProps) {
   const [result, setResult] = useState<{ runtime: Runtime } | { error: unknown }>();
 
   useEffect(() => {
-    loadRuntime(services).then(
-      (runtime) => setResult({ runtime }),
+    Promise.all([loadRuntime(services), loadAsync({ ...FONT_ASSETS, ...Ionicons.font })]).then(
+      ([runtime]) => setResult({ runtime }),
       (error: unknown) => setResult({ error }),
     );
   }, [services]);

@@ -59,9 +59,14 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
   });
   session.addEraseHandler(() => reconciler.removeAllNotifications());
 
-  await session.restoreSession();
-  await sync.loadState();
-  await appLock.loadState();
+  try {
+    await session.restoreSession();
+    await sync.loadState();
+    await appLock.loadState();
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
   return {
     ...services,
     api,

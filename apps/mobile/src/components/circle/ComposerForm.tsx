@@ -75,7 +75,7 @@ export function ComposerForm({
         />
         <Row gap="md" style={styles.appearance}>
           {!isNameMissing && <Avatar name={authorName} />}
-          <Text aria-live="polite" variant="label" color="textMuted">
+          <Text variant="label" color="textMuted">
             {isNameMissing
               ? t('circle.composer.nameMissing')
               : t('circle.composer.appearsAs', { name: authorName ?? t('circle.post.anonymous') })}

@@ -1,11 +1,15 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { use, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, type Tone } from '../../constants/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
+
+/** The space below a focused field for its error and a button. */
+const KEYBOARD_CLEARANCE = 128;
 
 interface ScreenProps {
   /** Fixed above the content. */
@@ -42,7 +46,7 @@ export function Screen({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <View style={styles.screen}>
       {tint && (
         <LinearGradient colors={[colors[`${tint}Tint`], colors.background]} style={styles.tint} />
       )}
@@ -54,7 +58,8 @@ export function Screen({
       >
         {header && <View style={styles.header}>{header}</View>}
         {scrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
+            bottomOffset={KEYBOARD_CLEARANCE}
             keyboardShouldPersistTaps="handled"
             bounces={!hero}
             contentContainerStyle={styles.scrollContent}
@@ -70,13 +75,17 @@ export function Screen({
           >
             {hero}
             <View style={styles.content}>{children}</View>
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.footer}>
+            {footer}
+          </KeyboardStickyView>
+        )}
       </View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -98,5 +107,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.md,
+    backgroundColor: colors.background,
   },
 }));

@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { createStyles } from '../../hooks/useTheme';
 import { hideToast } from '../../services/feedback/toast';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { SheetRegistrationContext } from './SheetProvider';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -50,6 +51,9 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const registerSheet = use(SheetRegistrationContext);
+
+  useEffect(() => registerSheet?.(), [registerSheet]);
 
   useEffect(() => {
     hideToast();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { playHaptic } from '../../services/feedback/haptics';
 import { IconButton } from './IconButton';
@@ -19,6 +20,7 @@ export function Stepper({ value, minimum, maximum, unit, onChange }: StepperProp
   function changeValue(delta: number) {
     playHaptic('selection');
     onChange(value + delta);
+    AccessibilityInfo.announceForAccessibility(`${value + delta} ${unit}`);
   }
 
   return (
@@ -30,7 +32,7 @@ export function Stepper({ value, minimum, maximum, unit, onChange }: StepperProp
         disabled={value <= minimum}
         onPress={() => changeValue(-1)}
       />
-      <Column accessible aria-live="polite" align="center" style={{ minWidth: 96 }}>
+      <Column accessible align="center" style={{ minWidth: 96 }}>
         <Text variant="display" maxFontSizeMultiplier={1.4}>
           {value}
         </Text>

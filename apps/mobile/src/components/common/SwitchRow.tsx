@@ -19,7 +19,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.label}
+          accessibilityLabel={rowProps.label}
+          style={{ alignSelf: 'center' }}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

@@ -1,8 +1,9 @@
+import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
-import { TYPOGRAPHY, type ColorName } from '../../constants/theme';
-import { useTheme } from '../../hooks/useTheme';
+import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from '../../constants/theme';
+import { FontScaleContext, useTheme } from '../../hooks/useTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -16,15 +17,19 @@ export function Text({
   color = 'text',
   weight,
   align,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
-  const { weight: defaultWeight, ...metrics } = TYPOGRAPHY[variant];
+  const { weight: defaultWeight, fontSize, lineHeight, letterSpacing } = TYPOGRAPHY[variant];
+  // Android's own scaling applies maxFontSizeMultiplier to fontSize but not to lineHeight.
+  const scale = Math.min(use(FontScaleContext), maxFontSizeMultiplier ?? MAX_FONT_SCALE);
+  const metrics = { fontSize: fontSize * scale, lineHeight: lineHeight * scale, letterSpacing };
   const fontFamily = FONT_FAMILIES[weight ?? defaultWeight];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      allowFontScaling={false}
       style={[
         metrics,
         { color: colors[color], fontFamily, textAlign: align, flexShrink: 1 },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
-import { RADIUS, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { MAX_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { createStyles, useTheme } from '../../hooks/useTheme';
 import { FieldError } from './FieldError';
 import { Column, Row } from './Layout';
@@ -52,7 +52,7 @@ export function TextField({
       <Input
         aria-label={label}
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         onFocus={() => setIsFocused(true)}

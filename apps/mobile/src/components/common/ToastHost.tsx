@@ -1,3 +1,4 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -51,12 +52,15 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost() {
+  // The library's own keyboard avoidance works on iOS only.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const offset = usePlayerState(({ track }) => (track ? BOTTOM_OFFSET_WITH_PLAYER : BOTTOM_OFFSET));
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + offset}
+      bottomOffset={Math.max(useSafeAreaInsets().bottom, keyboardHeight) + offset}
+      avoidKeyboard={false}
     />
   );
 }

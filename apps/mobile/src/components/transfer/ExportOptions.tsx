@@ -17,7 +17,9 @@ export function ExportOptions() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { mutate: startExport, isPending, variables: pendingKind } = useExport();
-  const spinner = <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+  const spinner = (
+    <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
+  );
   return (
     <Column gap="sm">
       <ListGroup title={t('transfer.export.title')}>

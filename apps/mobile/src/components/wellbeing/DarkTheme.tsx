@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { THEMES } from '../../constants/theme';
 import { ThemeContext } from '../../hooks/useTheme';
+import { SheetProvider } from '../common/SheetProvider';
 
 /** The players are dark in either app theme, because they are often used in bed. */
 export function DarkTheme({ children }: { children: ReactNode }) {
@@ -12,7 +12,7 @@ export function DarkTheme({ children }: { children: ReactNode }) {
     <ThemeContext value={THEMES.dark}>
       {useIsFocused() && <StatusBar style="light" />}
       {/* A sheet takes the theme of its provider. */}
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
     </ThemeContext>
   );
 }

@@ -43,7 +43,7 @@ function PlayerBar({ track }: { track: Track }) {
       </Touchable>
       {isLoading ? (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessibilityLabel={t('common.loading')}
           color={THEMES.dark.colors.text}
           style={styles.spinner}
         />

@@ -30,7 +30,7 @@ export function TrackLibrary({ tracks, onRefresh }: TrackLibraryProps) {
         <ScrollView
           horizontal
           role="radiogroup"
-          aria-label={t('wellbeing.categoryFilter')}
+          accessibilityLabel={t('wellbeing.categoryFilter')}
           showsHorizontalScrollIndicator={false}
           style={styles.filters}
           contentContainerStyle={styles.filterContent}

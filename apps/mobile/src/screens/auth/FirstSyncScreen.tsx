@@ -39,7 +39,7 @@ export function FirstSyncScreen() {
               : t('auth.firstSync.message')
           }
         >
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+          <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
         </StateView>
       )}
     </Screen>

@@ -12,7 +12,7 @@ const MAX_BLUR_INTENSITY = 1;
 /** `notEnrolled` means that the device has neither a passcode nor biometrics. */
 export type AuthenticationResult = 'authenticated' | 'cancelled' | 'failed' | 'notEnrolled';
 
-export interface AuthenticationPrompt {
+interface AuthenticationPrompt {
   promptMessage: string;
   cancelLabel: string;
 }

@@ -26,7 +26,7 @@ it('requests exclusive background audio', async () => {
   await startPlayback();
 
   expect(setAudioModeAsync).toHaveBeenCalledWith({
-    interruptionMode: 'doNotMix',
+    interruptionMode: 'doNotMixPersistent',
     playsInSilentMode: true,
     shouldPlayInBackground: true,
   });

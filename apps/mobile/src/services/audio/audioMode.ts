@@ -1,9 +1,12 @@
 import { setAudioModeAsync } from 'expo-audio';
 
-/** Lock-screen controls, which keep Android playing in the background, require `doNotMix`. */
+/**
+ * Lock-screen controls, which keep Android playing in the background, require an exclusive mode.
+ * The persistent one keeps other apps from resuming when the sleep timer ends.
+ */
 export function setTrackAudioMode(): Promise<void> {
   return setAudioModeAsync({
-    interruptionMode: 'doNotMix',
+    interruptionMode: 'doNotMixPersistent',
     playsInSilentMode: true,
     shouldPlayInBackground: true,
   });

@@ -29,6 +29,8 @@ async function readPlannerData(queries: Queries, now: Date) {
 /** Makes the platform's pending notifications equal to the planned ones. */
 export class NotificationReconciler {
   private readonly mutex = new Mutex();
+  /** After a force stop, Android lists requests as pending although their alarms are cancelled. */
+  private isFirstRun = true;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly dependencies: Pick<Runtime, 'clock' | 'database' | 'notifier'>) {}
@@ -84,13 +86,14 @@ export class NotificationReconciler {
     const log: LateNoticeLog = { deliveredStartDates, scheduled: null };
     for (const notification of plan) {
       const { request, trigger } = notification;
-      if (!pendingIds.includes(request.id)) await notifier.schedule(request);
+      if (this.isFirstRun || !pendingIds.includes(request.id)) await notifier.schedule(request);
       if (notification.kind !== 'late') continue;
       const deliveryTime = (
         trigger.kind === 'date' ? toInstant(trigger.date, trigger.time) : now
       ).getTime();
       log.scheduled = { id: request.id, cycleStartDate: notification.cycleStartDate, deliveryTime };
     }
+    this.isFirstRun = false;
     if (!isEqual(log, storedLog))
       await database.write((queries) => writeLocalValue(queries, LATE_NOTICE_LOG, log));
   }

@@ -22,6 +22,7 @@ export interface NotificationTap {
 
 /** Local notifications. */
 export interface Notifier {
+  /** Replaces a pending request that has the same id. */
   schedule(request: NotificationRequest): Promise<void>;
   cancel(id: string): Promise<void>;
   /** `request` shows the system prompt. */

@@ -21,6 +21,8 @@ type DateStyle = keyof typeof DATE_STYLES;
 
 // Constructing an Intl.DateTimeFormat is much slower than using one.
 const dateFormatters: Partial<Record<DateStyle, Intl.DateTimeFormat>> = {};
+// A month grid formats the same dates on every render.
+const formattedDates: Record<string, string | undefined> = {};
 let timeFormatter: Intl.DateTimeFormat | undefined;
 
 export function formatDate(date: LocalDate, style: DateStyle): string {
@@ -30,7 +32,7 @@ export function formatDate(date: LocalDate, style: DateStyle): string {
     calendar: 'gregory',
     timeZone: 'UTC',
   });
-  return dateFormatters[style].format(new Date(date));
+  return (formattedDates[style + date] ??= dateFormatters[style].format(new Date(date)));
 }
 
 export function formatDateRange(startDate: LocalDate, endDate: LocalDate): string {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { addDays, addMonths, buildCalendarMarks, toDayNumber, type LocalDate } from '@tidelle/core';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCycleHistory } from '../../hooks/cycle/useCycleHistory';
@@ -34,10 +34,13 @@ export function CycleCalendar({ month, onMonthChange }: CycleCalendarProps) {
     endDate: addDays(addMonths(month, 1), -1),
   });
 
-  function handleDayPress(date: LocalDate, description: string) {
-    if (date <= today) navigation.navigate('DayLog', { date });
-    else showToast({ kind: 'info', message: t('calendar.futureDay', { description }) });
-  }
+  const handleDayPress = useCallback(
+    (date: LocalDate, description: string) => {
+      if (date <= today) navigation.navigate('DayLog', { date });
+      else showToast({ kind: 'info', message: t('calendar.futureDay', { description }) });
+    },
+    [navigation, t, today],
+  );
 
   function renderDay(date: LocalDate) {
     const mark = marks.get(toDayNumber(date));
@@ -57,7 +60,7 @@ export function CycleCalendar({ month, onMonthChange }: CycleCalendarProps) {
         mark={mark}
         isToday={date === today}
         hasEntry={hasEntry}
-        onPress={() => handleDayPress(date, label)}
+        onPress={handleDayPress}
       />
     );
   }

@@ -34,7 +34,7 @@ export function DatePicker({ selectedDate, period, onSelect }: DatePickerProps) 
         mark={isSelected ? 'period' : undefined}
         isToday={date === today}
         disabled={date > today}
-        onPress={() => onSelect(date)}
+        onPress={onSelect}
       />
     );
   }

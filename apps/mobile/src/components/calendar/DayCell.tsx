@@ -1,4 +1,5 @@
 import type { CalendarMark, LocalDate } from '@tidelle/core';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, type ColorName } from '../../constants/theme';
@@ -21,10 +22,18 @@ interface DayCellProps {
   isToday: boolean;
   hasEntry?: boolean;
   disabled?: boolean;
-  onPress: () => void;
+  onPress: (date: LocalDate, label: string) => void;
 }
 
-export function DayCell({ date, label, mark, isToday, hasEntry, disabled, onPress }: DayCellProps) {
+export const DayCell = memo(function DayCell({
+  date,
+  label,
+  mark,
+  isToday,
+  hasEntry,
+  disabled,
+  onPress,
+}: DayCellProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = mark ? TEXT_COLORS[mark] : 'text';
@@ -33,7 +42,7 @@ export function DayCell({ date, label, mark, isToday, hasEntry, disabled, onPres
       testID={`day-${date}`}
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => onPress(date, label)}
       style={styles.cell}
     >
       <DayShape mark={mark} size={40}>
@@ -45,7 +54,7 @@ export function DayCell({ date, label, mark, isToday, hasEntry, disabled, onPres
       </DayShape>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   cell: { alignSelf: 'stretch', height: 46, alignItems: 'center', justifyContent: 'center' },

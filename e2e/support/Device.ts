@@ -112,6 +112,8 @@ export class Device {
     for (const colorScheme of ['dark', 'light'] as const) {
       await this.page.emulateMedia({ colorScheme });
       await this.page.waitForTimeout(ANIMATION_SETTLE_MS);
+      // A tap on a screen that is still sliding in scrolls the document, which a phone does not have.
+      await this.page.evaluate(() => document.body.scrollIntoView());
       await this.page.screenshot({
         path: `screenshots/${name}-${colorScheme}.png`,
         style: '[data-testid=dev-menu-handle] { display: none }',

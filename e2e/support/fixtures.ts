@@ -10,9 +10,13 @@ import { API_URL, APP_URL } from './addresses';
 import { Device } from './Device';
 
 /** Opens the app on a new device, signed in to `account` when one is given. */
-type OpenDevice = (account?: TestAccount, options?: BrowserContextOptions) => Promise<Device>;
+type OpenDevice = (
+  account?: TestAccount,
+  options?: BrowserContextOptions & { fontScale?: number },
+) => Promise<Device>;
 
 export const SMALL_PHONE = { viewport: { width: 320, height: 568 } };
+export const LARGE_TEXT_PHONE = { ...SMALL_PHONE, fontScale: 2 };
 
 export const test = baseTest.extend<{ openDevice: OpenDevice }>({
   // Every test also fails on an uncaught error or a request to a host other than the server.
@@ -20,7 +24,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }>({
     const contexts: BrowserContext[] = [];
     const violations: string[] = [];
 
-    await provideFixture(async (account, options) => {
+    await provideFixture(async (account, { fontScale = 1, ...options } = {}) => {
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         deviceScaleFactor: project.name === 'screenshots' ? 2 : 1,
@@ -44,7 +48,7 @@ export const test = baseTest.extend<{ openDevice: OpenDevice }>({
       await context.grantPermissions(['local-network-access'], { origin: APP_URL });
       const page = await context.newPage();
       page.on('pageerror', (error) => violations.push(`uncaught ${error.stack ?? error.message}`));
-      await page.goto(APP_URL);
+      await page.goto(`${APP_URL}/?fontScale=${fontScale}`);
       const device = new Device(page);
       if (account) await device.signIn(account);
       return device;

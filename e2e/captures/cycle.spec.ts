@@ -91,3 +91,11 @@ test('cycle screens on a small phone', async ({ openDevice }) => {
   await device.selectDate(getDate(0));
   await device.captureScreen('day-log-small');
 });
+
+test('Today with a period that has no end', async ({ openDevice }) => {
+  const device = await openDevice(await createAccountWithPeriods([-1]));
+  await device.advanceDays(12);
+  await device.captureScreen('today-missing-end');
+  await device.callService('session', 'rejectToken', 'expired-token');
+  await device.captureScreen('today-session-expired');
+});

@@ -97,7 +97,7 @@ async function runScenario({ clockOffsets, steps }: Scenario) {
 }
 
 test('three devices converge on the newest edit of each record', async () => {
-  const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+  const property = fc.property(scenarioArbitrary, async (scenario) => {
     const { devices, edits } = await runScenario(scenario);
 
     edits.sort((left, right) => (left.version < right.version ? -1 : 1));
@@ -110,7 +110,7 @@ test('three devices converge on the newest edit of each record', async () => {
 });
 
 test('no device reverts to an older version of a record', async () => {
-  const property = fc.asyncProperty(scenarioArbitrary, async (scenario) => {
+  const property = fc.property(scenarioArbitrary, async (scenario) => {
     const { versionHistories } = await runScenario(scenario);
 
     for (const { versions } of versionHistories) expect(versions).toEqual(versions.toSorted());

@@ -11,6 +11,7 @@ import { AppLock } from '../services/appLock/AppLock';
 import { DownloadManager } from '../services/audio/DownloadManager';
 import { TrackPlayer } from '../services/audio/TrackPlayer';
 import { SessionManager } from '../services/auth/SessionManager';
+import { hideToast } from '../services/feedback/toast';
 import { NotificationReconciler } from '../services/notifications/NotificationReconciler';
 import { SyncScheduler } from '../services/sync/SyncScheduler';
 import { createDateStore, type DateState } from '../store/dateStore';
@@ -53,6 +54,8 @@ export async function createRuntime(services: AppServices): Promise<Runtime> {
     if (token === null) sync.stop();
   });
   session.addEraseHandler(() => {
+    // An Undo action would write the previous owner's record into the new database.
+    hideToast();
     sync.resetState();
     appLock.resetState();
     void queryClient.resetQueries();

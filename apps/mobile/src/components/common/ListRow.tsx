@@ -1,12 +1,16 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '../../constants/theme';
+import { FontScaleContext } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+/** Above this scale, an icon and a value beside the label would leave it no room. */
+const LARGE_FONT_SCALE = 1.3;
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   label: string;
@@ -30,9 +34,10 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps) {
+  const isTextLarge = use(FontScaleContext) > LARGE_FONT_SCALE;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}
       <Column flex={1}>
         <Text weight={600}>{label}</Text>
         {description !== undefined && (
@@ -40,8 +45,13 @@ export function ListRow({
             {description}
           </Text>
         )}
+        {value !== undefined && isTextLarge && (
+          <Text variant="label" color="textMuted">
+            {value}
+          </Text>
+        )}
       </Column>
-      {value !== undefined && (
+      {value !== undefined && !isTextLarge && (
         <Text
           variant="label"
           color="textMuted"

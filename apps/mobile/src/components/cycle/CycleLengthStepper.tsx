@@ -10,7 +10,7 @@ export function CycleLengthStepper(props: { value: number; onChange: (value: num
       <Stepper
         minimum={MIN_CYCLE_LENGTH}
         maximum={MAX_TYPICAL_CYCLE_LENGTH}
-        unit={t('common.dayUnit')}
+        unit={t('common.dayUnit', { count: props.value })}
         {...props}
       />
     </Card>

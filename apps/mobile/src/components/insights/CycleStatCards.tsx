@@ -11,7 +11,7 @@ export function CycleStatCards({ statistics }: { statistics: CycleStatistics }) 
   function formatMean(lengths: LengthStatistics | null) {
     if (!lengths) return missingValue;
     const count = Math.round(lengths.mean);
-    return { value: count, unit: t('insights.statistics.unit', { count }) };
+    return { value: count, unit: t('common.dayUnit', { count }) };
   }
 
   function formatVariation(standardDeviation: number | null = null) {

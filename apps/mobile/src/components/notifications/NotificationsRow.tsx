@@ -13,7 +13,7 @@ export function NotificationsRow() {
       icon="notifications"
       tone="pms"
       label={t('notifications.title')}
-      value={t(permission === 'granted' ? 'notifications.on' : 'notifications.off')}
+      value={t(permission === 'granted' ? 'common.on' : 'common.off')}
       onPress={() => navigation.navigate('NotificationSettings')}
     />
   );

@@ -29,7 +29,7 @@ export function AppSettingsGroup() {
       <ListRow
         icon="lock-closed"
         label={t('appLock.title')}
-        value={t(isAppLockEnabled ? 'settings.on' : 'settings.off')}
+        value={t(isAppLockEnabled ? 'common.on' : 'common.off')}
         onPress={() => navigation.navigate('AppLock')}
       />
       <SubscriptionRow />

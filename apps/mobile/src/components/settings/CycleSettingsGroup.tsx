@@ -26,7 +26,7 @@ export function CycleSettingsGroup() {
         icon="pause"
         tone="warning"
         label={t('pause.title')}
-        value={t(pausedSince === null ? 'settings.off' : 'settings.on')}
+        value={t(pausedSince === null ? 'common.off' : 'common.on')}
         onPress={() => navigation.navigate('Pause')}
       />
       <ListRow

@@ -90,8 +90,6 @@ export const habits = {
   detail: {
     streak: 'Streak',
     bestStreak: 'Best streak',
-    dayUnit_one: 'day',
-    dayUnit_other: 'days',
     lastDays: 'Last {{dayCount}} days',
     today: 'Today',
     previousDay: 'Previous day',

@@ -11,8 +11,6 @@ export const insights = {
     variation: 'Variation',
     variationValue: '±{{value}}',
     missingValue: '–',
-    unit_one: 'day',
-    unit_other: 'days',
     shortUnit: 'd',
     source_one: 'From your one complete cycle so far',
     source_other: 'From your last {{count}} complete cycles',

@@ -1,7 +1,5 @@
 export const notifications = {
   title: 'Notifications',
-  on: 'On',
-  off: 'Off',
   notNow: 'Not now',
   scheduleFailed: 'Your reminders couldn’t be updated. Tidelle will try again.',
   channels: { cycle: 'Check-ins', habits: 'Habit reminders' },

@@ -1,7 +1,5 @@
 export const settings = {
   title: 'Settings',
-  on: 'On',
-  off: 'Off',
   premium: 'Premium',
   version: 'Tidelle {{version}}',
   cycle: {

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import {
-  Chip,
   ListGroup,
   ListRow,
+  OptionTile,
   Row,
   Screen,
   ScreenHeader,
   SwitchRow,
+  Text,
 } from '../../components/common';
 import { NotificationPermissionBanner } from '../../components/notifications/NotificationPermissionBanner';
-import { SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useProfile, useUpdateProfile } from '../../hooks/useProfile';
 import type { ScreenProps } from '../../navigation/RootStack';
 import { buildNotificationContent } from '../../services/notifications/notificationRequest';
@@ -60,13 +61,20 @@ export function NotificationSettingsScreen({ navigation }: ScreenProps<'Notifica
             style={{ paddingVertical: SPACING.sm }}
           >
             {REMINDER_DAY_OPTIONS.map((count) => (
-              <Chip
+              <OptionTile
                 key={count}
-                role="radio"
+                minWidth={MIN_TOUCH_SIZE}
                 label={t('common.days', { count })}
                 selected={count === periodReminderDays}
                 onPress={() => updateProfile({ periodReminderDays: count })}
-              />
+              >
+                <Text variant="heading" color={count === periodReminderDays ? 'primary' : 'text'}>
+                  {count}
+                </Text>
+                <Text variant="micro" color="textMuted">
+                  {t('common.dayUnit', { count })}
+                </Text>
+              </OptionTile>
             ))}
           </Row>
         )}

@@ -20,12 +20,12 @@ export function HabitStatistics({ days }: { days: HabitDay[] }) {
       <StatCard
         label={t('habits.detail.streak')}
         value={streak}
-        unit={t('habits.detail.dayUnit', { count: streak })}
+        unit={t('common.dayUnit', { count: streak })}
       />
       <StatCard
         label={t('habits.detail.bestStreak')}
         value={bestStreak}
-        unit={t('habits.detail.dayUnit', { count: bestStreak })}
+        unit={t('common.dayUnit', { count: bestStreak })}
       />
       <StatCard
         label={t('habits.detail.lastDays', { dayCount: COMPLETION_DAY_COUNT })}

@@ -8,6 +8,15 @@ type DevBridge = Record<string, Record<string, (...args: unknown[]) => unknown> 
 
 const ANIMATION_SETTLE_MS = 600;
 
+/** Runs in the page. Opening a locked file rejects; aborting leaves its content unchanged. */
+async function assertStorageUnlocked(): Promise<void> {
+  const root = await navigator.storage.getDirectory();
+  const directory = await root.getDirectoryHandle('expo-sqlite', { create: true });
+  for await (const entry of directory.values()) {
+    if (entry.kind === 'file') await (await entry.createWritable()).abort();
+  }
+}
+
 /** One simulated phone: a browser context with its own storage. */
 export class Device {
   constructor(readonly page: Page) {}
@@ -87,7 +96,11 @@ export class Device {
   }
 
   async restart(): Promise<void> {
-    await this.page.reload();
+    const appUrl = this.page.url();
+    // A busy SQLite worker outlives its page and keeps the files locked, unlike a killed process.
+    await this.page.goto(new URL('/metadata.json', appUrl).href);
+    await expect(() => this.page.evaluate(assertStorageUnlocked)).toPass({ timeout: 20_000 });
+    await this.page.goto(appUrl);
   }
 
   /** Starts a new session for an onboarded account and waits for the tabs. */

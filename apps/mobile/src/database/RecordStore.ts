@@ -19,14 +19,18 @@ export class RecordStore {
     private readonly versionSource: VersionSource,
   ) {}
 
-  /** Runs `operation` in one transaction and resolves after every listener has finished. */
-  async edit(operation: (editor: RecordEditor) => Promise<unknown>): Promise<RecordChange[]> {
+  /** Runs `operation` in one transaction and, by default, waits for every listener. */
+  async edit(
+    operation: (editor: RecordEditor) => Promise<unknown>,
+    { waitsForListeners = true } = {},
+  ): Promise<RecordChange[]> {
     const changes = await this.database.write(async (queries) => {
       const editor = new RecordEditor(queries, this.versionSource);
       await operation(editor);
       return editor.changes;
     });
-    await this.publishChanges(changes, 'local');
+    const publication = this.publishChanges(changes, 'local');
+    if (waitsForListeners) await publication;
     return changes;
   }
 

@@ -35,8 +35,10 @@ export function getHabitDays(
   const firstDayNumber = toDayNumber(range.startDate);
   const lastDayNumber = toDayNumber(range.endDate);
   const checkIdsByOffset: string[][] = [];
-  for (const { date, checkIds } of checkedDays)
+  // Without a JIT compiler, forEach is faster than the iterator protocol.
+  checkedDays.forEach(({ date, checkIds }) => {
     checkIdsByOffset[toDayNumber(date) - firstDayNumber] = checkIds;
+  });
   const days: HabitDay[] = [];
 
   function appendDays(schedule: HabitSchedule | undefined, endDayNumber: number) {

@@ -1,23 +1,14 @@
-import {
-  countCodePoints,
-  isDayEntryEmpty,
-  MAX_NOTE_LENGTH,
-  MAX_SYMPTOM_COUNT,
-  sanitizeText,
-  type DayEntry,
-} from '@tidelle/core';
+import { isDayEntryEmpty, sanitizeText, type DayEntry } from '@tidelle/core';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveDayEntry } from '../../hooks/cycle/useSaveDayEntry';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRecordMutation } from '../../hooks/useRecordMutation';
 import { pickChangedValues } from '../../services/forms/changedValues';
-import { Button, FieldError, Screen, TextField } from '../common';
-import { FlowPicker } from './FlowPicker';
-import { MoodPicker } from './MoodPicker';
-import { SymptomPicker } from './SymptomPicker';
+import { Button, Screen } from '../common';
+import { DayLogFields, type DayLogValues } from './DayLogFields';
 
 interface DayLogFormProps {
   header: ReactNode;
@@ -29,9 +20,9 @@ export function DayLogForm({ header, entry, rankedSymptoms }: DayLogFormProps) {
   const { t } = useTranslation();
   const {
     control,
-    formState: { errors, isDirty },
+    formState: { isDirty },
     handleSubmit,
-  } = useForm({ defaultValues: { ...entry, note: entry.note ?? '' } });
+  } = useForm<DayLogValues>({ defaultValues: { ...entry, note: entry.note ?? '' } });
   const [initialEntry] = useState(entry);
   const closeScreen = useDiscardGuard(isDirty);
   const saveEntry = useSaveDayEntry(entry);
@@ -39,6 +30,7 @@ export function DayLogForm({ header, entry, rankedSymptoms }: DayLogFormProps) {
     undoMessage: t('dayLog.cleared'),
   });
   const submitForm = handleSubmit((values) => {
+    if (saveEntry.isPending) return;
     const changes = pickChangedValues(
       { ...values, note: sanitizeText(values.note) || null },
       initialEntry,
@@ -49,62 +41,9 @@ export function DayLogForm({ header, entry, rankedSymptoms }: DayLogFormProps) {
   return (
     <Screen
       header={header}
-      footer={
-        <Button
-          label={t('common.save')}
-          loading={saveEntry.isPending}
-          onPress={() => void submitForm()}
-        />
-      }
+      footer={<Button label={t('common.save')} onPress={() => void submitForm()} />}
     >
-      <Controller
-        control={control}
-        name="flow"
-        render={({ field }) => <FlowPicker value={field.value} onChange={field.onChange} />}
-      />
-      <Controller
-        control={control}
-        name="mood"
-        render={({ field }) => <MoodPicker value={field.value} onChange={field.onChange} />}
-      />
-      <Controller
-        control={control}
-        name="symptoms"
-        rules={{
-          validate: (symptoms) =>
-            symptoms.length <= MAX_SYMPTOM_COUNT ||
-            t('dayLog.tooManySymptoms', { limit: MAX_SYMPTOM_COUNT }),
-        }}
-        render={({ field }) => (
-          <SymptomPicker
-            rankedSymptoms={rankedSymptoms}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <FieldError message={errors.symptoms?.message} />
-      <Controller
-        control={control}
-        name="note"
-        rules={{
-          validate: (note) =>
-            countCodePoints(note) <= MAX_NOTE_LENGTH ||
-            t('errors.tooLong', { limit: MAX_NOTE_LENGTH }),
-        }}
-        render={({ field }) => (
-          <TextField
-            multiline
-            label={t('dayLog.note')}
-            labelVariant="heading"
-            placeholder={t('dayLog.notePlaceholder')}
-            characterLimit={MAX_NOTE_LENGTH}
-            value={field.value}
-            error={errors.note?.message}
-            onChangeText={field.onChange}
-          />
-        )}
-      />
+      <DayLogFields control={control} rankedSymptoms={rankedSymptoms} />
       {!isDayEntryEmpty(entry) && (
         <Button
           compact

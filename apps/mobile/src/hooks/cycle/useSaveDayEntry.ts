@@ -32,7 +32,9 @@ export function useSaveDayEntry(storedEntry: DayEntry) {
 
   return useMutation({
     async mutationFn(entry: DayEntry) {
-      const changes = await records.edit((editor) => saveDayEntry(editor, entry));
+      const changes = await records.edit((editor) => saveDayEntry(editor, entry), {
+        waitsForListeners: false,
+      });
       const prompt =
         entry.flow === storedEntry.flow ? null : getFlowPrompt(cycles, entry.date, entry.flow);
       if (prompt && (await confirmPeriodChange(prompt, entry)))

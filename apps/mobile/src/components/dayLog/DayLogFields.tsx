@@ -1,0 +1,77 @@
+import { countCodePoints, MAX_NOTE_LENGTH, MAX_SYMPTOM_COUNT, type DayEntry } from '@tidelle/core';
+import { memo } from 'react';
+import { Controller, useFormState, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FieldError, TextField } from '../common';
+import { FlowPicker } from './FlowPicker';
+import { MoodPicker } from './MoodPicker';
+import { SymptomPicker } from './SymptomPicker';
+
+export type DayLogValues = Omit<DayEntry, 'note'> & { note: string };
+
+interface DayLogFieldsProps {
+  control: Control<DayLogValues>;
+  rankedSymptoms: string[];
+}
+
+/** Memoized so that the state changes of a save do not render the pickers again. */
+export const DayLogFields = memo(function DayLogFields({
+  control,
+  rankedSymptoms,
+}: DayLogFieldsProps) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control });
+  return (
+    <>
+      <Controller
+        control={control}
+        name="flow"
+        render={({ field }) => <FlowPicker value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="mood"
+        render={({ field }) => <MoodPicker value={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="symptoms"
+        rules={{
+          validate: (symptoms) =>
+            symptoms.length <= MAX_SYMPTOM_COUNT ||
+            t('dayLog.tooManySymptoms', { limit: MAX_SYMPTOM_COUNT }),
+        }}
+        render={({ field }) => (
+          <SymptomPicker
+            rankedSymptoms={rankedSymptoms}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FieldError message={errors.symptoms?.message} />
+      <Controller
+        control={control}
+        name="note"
+        rules={{
+          validate: (note) =>
+            countCodePoints(note) <= MAX_NOTE_LENGTH ||
+            t('errors.tooLong', { limit: MAX_NOTE_LENGTH }),
+        }}
+        render={({ field }) => (
+          <TextField
+            multiline
+            label={t('dayLog.note')}
+            labelVariant="heading"
+            placeholder={t('dayLog.notePlaceholder')}
+            characterLimit={MAX_NOTE_LENGTH}
+            value={field.value}
+            error={errors.note?.message}
+            onChangeText={field.onChange}
+          />
+        )}
+      />
+    </>
+  );
+});

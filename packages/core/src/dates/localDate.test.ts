@@ -3,6 +3,7 @@ import * as fc from 'fast-check';
 import {
   addDays,
   countDaysBetween,
+  createDayNumberParser,
   fromDayNumber,
   getWeekday,
   isLocalDate,
@@ -45,3 +46,11 @@ it.each(['2026-02-30', '2026-13-01', '2026-1-1', 'tomorrow', ''])(
     expect(isLocalDate(text)).toBe(false);
   },
 );
+
+it('parses a sequence of dates in any order', async () => {
+  const property = fc.property(fc.array(fc.integer({ min: -60, max: 900 })), (dayNumbers) => {
+    expect(dayNumbers.map(fromDayNumber).map(createDayNumberParser())).toEqual(dayNumbers);
+  });
+
+  await fc.assert(property, { seed: 1 });
+});

@@ -9,11 +9,28 @@ export interface DateRange {
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
+const ZERO_CHAR_CODE = 48;
 
 /** Returns the days since 1970-01-01. Loops over days should convert once and use integers. */
 export function toDayNumber(date: LocalDate): number {
   // ECMAScript parses a date-only string as UTC, where every day has 24 hours.
-  return Date.parse(date) / MILLISECONDS_PER_DAY;
+  // Rounding yields an integer representation, which keeps loops over days free of allocations.
+  return Math.round(Date.parse(date) / MILLISECONDS_PER_DAY);
+}
+
+/** Returns a `toDayNumber` for sorted dates, which calls `Date.parse` once per month. */
+export function createDayNumberParser(): (date: LocalDate) => number {
+  let monthPrefix = '1970-01';
+  let monthStartNumber = 0;
+  return (date) => {
+    if (!date.startsWith(monthPrefix)) {
+      monthPrefix = date.slice(0, 7);
+      monthStartNumber = toDayNumber(getMonthStart(date));
+    }
+    const dayOfMonth =
+      (date.charCodeAt(8) - ZERO_CHAR_CODE) * 10 + date.charCodeAt(9) - ZERO_CHAR_CODE;
+    return monthStartNumber + dayOfMonth - 1;
+  };
 }
 
 export function fromDayNumber(dayNumber: number): LocalDate {

@@ -1,4 +1,4 @@
-import { toDayNumber, type DateRange } from '../dates/localDate';
+import { createDayNumberParser, toDayNumber, type DateRange } from '../dates/localDate';
 import type { PhaseTimeline } from './phaseTimeline';
 import { areStepsDone, matchesPhase, matchesWeekday, SKIP_CHECK_ID } from './schedule';
 import type { CheckedDay, Habit, HabitSchedule } from './types';
@@ -35,9 +35,9 @@ export function getHabitDays(
   const firstDayNumber = toDayNumber(range.startDate);
   const lastDayNumber = toDayNumber(range.endDate);
   const checkIdsByOffset: string[][] = [];
-  // Without a JIT compiler, forEach is faster than the iterator protocol.
+  const parseDayNumber = createDayNumberParser();
   checkedDays.forEach(({ date, checkIds }) => {
-    checkIdsByOffset[toDayNumber(date) - firstDayNumber] = checkIds;
+    checkIdsByOffset[parseDayNumber(date) - firstDayNumber] = checkIds;
   });
   const days: HabitDay[] = [];
 

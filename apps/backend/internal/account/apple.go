@@ -11,6 +11,7 @@ import (
 
 	"tidelle/backend/internal/apperror"
 	"tidelle/backend/internal/appleid"
+	"tidelle/backend/internal/postgres"
 	"tidelle/backend/internal/postgres/db"
 	"tidelle/backend/internal/ratelimit"
 )
@@ -84,8 +85,7 @@ func (s *Service) SignInWithApple(ctx context.Context, credentials AppleCredenti
 
 func (s *Service) upsertAppleUser(ctx context.Context, identity appleid.Identity, refreshToken string) (db.User, error) {
 	var user db.User
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		queries := s.queries.WithTx(tx)
+	err := postgres.RunInTransaction(ctx, s.pool, func(queries *db.Queries) error {
 		// Concurrent first sign-ins of one subject must not create two users.
 		err := queries.LockAppleSubject(ctx, identity.Subject)
 		if err != nil {

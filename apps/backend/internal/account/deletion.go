@@ -5,15 +5,14 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
+	"tidelle/backend/internal/postgres"
 	"tidelle/backend/internal/postgres/db"
 )
 
 // DeleteAccount removes every row of userID in one transaction and leaves a tombstone.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		queries := s.queries.WithTx(tx)
+	err := postgres.RunInTransaction(ctx, s.pool, func(queries *db.Queries) error {
 		// An existing tombstone means that a concurrent request has deleted the account.
 		tombstoneCount, err := queries.CreateUserTombstone(ctx, userID)
 		if err != nil || tombstoneCount == 0 {

@@ -1,4 +1,4 @@
-import { addMonths, type LocalDate } from '@tidelle/core';
+import { addMonths, listWeekdays, type LocalDate } from '@tidelle/core';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,7 +29,7 @@ function DaySlot({ date }: { date?: DateData }) {
 export function MonthGrid({ month, onMonthChange, renderDay }: MonthGridProps) {
   const { t } = useTranslation();
   const weekStart = useWeekStart();
-  const weekdays = Array.from({ length: 7 }, (_value, index) => (weekStart + index) % 7);
+  const weekdays = listWeekdays(weekStart);
 
   return (
     <Column style={styles.container}>

@@ -1,3 +1,5 @@
+/* global afterEach */
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -22,16 +24,25 @@ jest.mock('expo-localization', () => ({
 }));
 require('@shopify/flash-list/jestSetup');
 
-const {
-  configureReanimatedLogger,
-  ReanimatedLogLevel,
-  setUpTests,
-} = require('react-native-reanimated');
+require('react-native-reanimated').setUpTests();
 
-setUpTests();
-// @gorhom/bottom-sheet triggers 18 development warnings for each sheet.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+// This hook must precede Testing Library's own, which yields to the event loop before it unmounts.
+// A timer of the app that fires in that interval updates a component outside act().
+afterEach(() => testingLibrary.cleanup());
+const testingLibrary = require('@testing-library/react-native');
+
+testingLibrary.configure({ asyncUtilTimeout: 15_000 });
+
+const LIBRARY_WARNINGS = new Set([
+  // @gorhom/bottom-sheet needs a native view tag, which React Native's mock ScrollView lacks.
+  "Couldn't find the scrollable node handle id!",
+  // @gorhom/bottom-sheet passes dependency arrays to Reanimated's hooks.
+  '[Reanimated] Dependencies should only be used on the web and are always ignored on native. Check DevTools to see the offending code.',
+]);
+const logWarning = console.warn.bind(console);
+console.warn = (...values) => {
+  if (!LIBRARY_WARNINGS.has(values[0])) logWarning(...values);
+};
 
 // Cache expiry timers must not keep a worker process alive.
 require('@tanstack/react-query').timeoutManager.setTimeoutProvider({

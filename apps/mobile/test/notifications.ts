@@ -1,5 +1,4 @@
 import { act } from '@testing-library/react-native';
-import type { SyncRecord } from '@tidelle/api-client';
 
 import type { NotificationPermission } from '../src/services/notifications/notifier';
 import { createTestDevice, type DeviceOptions, type TestDevice } from './TestDevice';
@@ -19,17 +18,4 @@ export async function launchWithPermission(
   await device.launch();
   await reconcileNotifications(device);
   return device;
-}
-
-/** Delivers another device's edit through a sync. A record without a payload is a deletion. */
-export async function pullRecord(
-  device: TestDevice,
-  record: Pick<SyncRecord, 'entity' | 'id' | 'payload'>,
-): Promise<void> {
-  device.api.recordLog.push({
-    ...record,
-    updatedAt: device.now.getTime() + 1000,
-    mutationId: 'remote',
-  });
-  await device.runSync();
 }

@@ -3,6 +3,7 @@ import type { Habit, HabitCheck } from '@tidelle/core';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createChecks, createHabit, seedHabits } from '../../../test/habits';
+import { pullRecord } from '../../../test/sync';
 import { launchApp, pressControl } from '../../../test/TestDevice';
 import { getRecordId } from '../../database/entities';
 
@@ -111,25 +112,30 @@ it('celebrates an achievement once', async () => {
   expect(screen.queryByText('New achievement')).not.toBeOnTheScreen();
 });
 
-it('awards without celebrating when a pulled check reaches the target', async () => {
-  const device = await launchApp({ seedRecords: seedHabits([WATER], SIX_DAY_STREAK) });
-  await device.openScreen('Achievements');
-  await device.setTime('2026-11-10', '13:00');
-  for (const payload of createChecks(WATER, '2026-11-10', 1)) {
-    const id = getRecordId('habitCheck', payload);
-    device.api.recordLog.push({
-      entity: 'habitCheck',
-      id,
-      payload,
-      updatedAt: 1,
-      mutationId: 'remote',
-    });
+describe('a pulled check that reaches the target', () => {
+  async function pullSeventhCheck() {
+    const device = await launchApp({ seedRecords: seedHabits([WATER], SIX_DAY_STREAK) });
+    await device.openScreen('Achievements');
+    await device.setTime('2026-11-10', '13:00');
+    for (const payload of createChecks(WATER, '2026-11-10', 1)) {
+      const id = getRecordId('habitCheck', payload);
+      await pullRecord(device, { entity: 'habitCheck', id, payload });
+    }
   }
 
-  await device.runSync();
+  it('awards the achievement', async () => {
+    await pullSeventhCheck();
 
-  expect(await screen.findByText('1 of 5 earned')).toBeOnTheScreen();
-  expect(screen.queryByText('New achievement')).not.toBeOnTheScreen();
+    expect(await screen.findByText('1 of 5 earned')).toBeOnTheScreen();
+  });
+
+  it('is not celebrated', async () => {
+    await pullSeventhCheck();
+
+    await screen.findByText('1 of 5 earned');
+
+    expect(screen.queryByText('New achievement')).not.toBeOnTheScreen();
+  });
 });
 
 it('displays the progress toward a locked achievement', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { DayEntry } from '@tidelle/core';
 
-import { pullRecord } from '../../../test/notifications';
+import { pullRecord } from '../../../test/sync';
 import { fillField, launchApp, pressControl, type TestDevice } from '../../../test/TestDevice';
 import { listCycles } from '../../database/repositories/cycleRepository';
 import { listDayEntries } from '../../database/repositories/dayEntryRepository';

@@ -12,8 +12,9 @@ import type { Runtime } from '../../runtime/runtime';
 import { showToast } from '../feedback/toast';
 import { LATE_NOTICE_LOG, recordDeliveredNotice, type LateNoticeLog } from './lateNoticeLog';
 import { buildNotificationRequest } from './notificationRequest';
+import type { NotificationRequest } from './notifier';
 
-/** Lets the screen render an edit before the reconciler takes the database. */
+/** Lets the screen render an edit before the reconciler acquires the database mutex. */
 const RUN_DELAY_MS = 200;
 
 async function readPlannerData(queries: Queries, now: Date) {
@@ -83,18 +84,25 @@ export class NotificationReconciler {
     for (const id of pendingIds) {
       if (!plan.some(({ request }) => request.id === id)) await notifier.cancel(id);
     }
-    const log: LateNoticeLog = { deliveredStartDates, scheduled: null };
-    for (const notification of plan) {
-      const { request, trigger } = notification;
+    const scheduleRequest = async (request: NotificationRequest) => {
       if (this.isFirstRun || !pendingIds.includes(request.id)) await notifier.schedule(request);
-      if (notification.kind !== 'late') continue;
-      const deliveryTime = (
-        trigger.kind === 'date' ? toInstant(trigger.date, trigger.time) : now
-      ).getTime();
-      log.scheduled = { id: request.id, cycleStartDate: notification.cycleStartDate, deliveryTime };
+    };
+
+    // The late notice is logged before any other request can fail; otherwise it would fire twice.
+    const log: LateNoticeLog = { deliveredStartDates, scheduled: null };
+    const lateNotice = plan.find((notification) => notification.kind === 'late');
+    if (lateNotice) {
+      const { request, trigger, cycleStartDate } = lateNotice;
+      await scheduleRequest(request);
+      const deliveryDate = trigger.kind === 'date' ? toInstant(trigger.date, trigger.time) : now;
+      log.scheduled = { id: request.id, cycleStartDate, deliveryTime: deliveryDate.getTime() };
     }
-    this.isFirstRun = false;
     if (!isEqual(log, storedLog))
       await database.write((queries) => writeLocalValue(queries, LATE_NOTICE_LOG, log));
+
+    for (const { kind, request } of plan) {
+      if (kind !== 'late') await scheduleRequest(request);
+    }
+    this.isFirstRun = false;
   }
 }

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { toInstant, type Habit } from '@tidelle/core';
 
-import { launchWithPermission, pullRecord } from '../../../test/notifications';
+import { launchWithPermission } from '../../../test/notifications';
+import { pullRecord } from '../../../test/sync';
 import { createTestDevice, type DeviceOptions } from '../../../test/TestDevice';
 
 const HABIT: Habit = {

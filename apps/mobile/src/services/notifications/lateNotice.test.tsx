@@ -2,11 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { toInstant } from '@tidelle/core';
 import { Linking } from 'react-native';
 
-import {
-  launchWithPermission,
-  pullRecord,
-  reconcileNotifications,
-} from '../../../test/notifications';
+import { launchWithPermission, reconcileNotifications } from '../../../test/notifications';
+import { pullRecord } from '../../../test/sync';
 import { createTestDevice, pressControl, type TestDevice } from '../../../test/TestDevice';
 
 function pullCycle(device: TestDevice, startDate: string) {
@@ -159,6 +156,24 @@ it('adds the period reminder that the user enables', async () => {
   await waitFor(() =>
     expect(device.notifier.listPending()).toMatchObject([{ trigger: { date: '2026-11-26' } }]),
   );
+});
+
+it('does not repeat after scheduling the period reminder failed', async () => {
+  const device = await createTestDevice({ profile: { periodReminderDays: 2 } });
+  const { notifier } = device;
+  const scheduleRequest = notifier.schedule.bind(notifier);
+  notifier.schedule = (request) =>
+    request.trigger.kind === 'date' && request.trigger.date === '2026-11-29'
+      ? Promise.reject(new Error('schedule failed'))
+      : scheduleRequest(request);
+  notifier.setPermission('granted');
+  await device.launch();
+  await reconcileNotifications(device);
+
+  await device.setTime('2026-12-05');
+  await reconcileNotifications(device);
+
+  expect(notifier.listDelivered()).toHaveLength(1);
 });
 
 it('links to the system settings when the permission is denied', async () => {

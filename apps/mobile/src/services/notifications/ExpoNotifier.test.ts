@@ -56,6 +56,16 @@ it('creates channels on Android only', async () => {
   );
 });
 
+it('repeats a failed configuration at the next permission check', async () => {
+  jest.mocked(Notifications.setNotificationHandler).mockImplementationOnce(() => {
+    throw new Error('configuration failed');
+  });
+  const notifier = new ExpoNotifier();
+  await expect(notifier.permission('check')).rejects.toThrow('configuration failed');
+
+  expect(await notifier.permission('check')).toBe('granted');
+});
+
 it('reports the tap that started the app', () => {
   const response = {
     notification: { date: 1000, request: { content: { data: { habitId: 'habit-1' } } } },

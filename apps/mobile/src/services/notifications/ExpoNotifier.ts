@@ -57,7 +57,7 @@ async function configureNotifications(): Promise<void> {
 }
 
 export class ExpoNotifier implements Notifier {
-  private configuration: Promise<void> | undefined;
+  private isConfigured = false;
 
   async schedule({ id, title, body, trigger, habitId }: NotificationRequest): Promise<void> {
     await Notifications.scheduleNotificationAsync({
@@ -72,8 +72,8 @@ export class ExpoNotifier implements Notifier {
   }
 
   async permission(action: 'check' | 'request'): Promise<NotificationPermission> {
-    this.configuration ??= configureNotifications();
-    await this.configuration;
+    if (!this.isConfigured) await configureNotifications();
+    this.isConfigured = true;
     const { granted, canAskAgain } = await (action === 'request'
       ? Notifications.requestPermissionsAsync()
       : Notifications.getPermissionsAsync());

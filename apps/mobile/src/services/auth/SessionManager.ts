@@ -63,14 +63,17 @@ export class SessionManager {
     await this.secureStorage.removeItem('sessionToken');
   }
 
-  /** Signs out locally: erases the database and the token, then runs every erase handler. */
+  /** Signs out locally: erases the database, then removes the tokens and runs every erase handler. */
   async eraseLocalData(): Promise<void> {
     const eraseHandlers = [...this.eraseHandlers];
     this.store.setState({ account: null, token: null });
     await this.database.erase();
-    await this.secureStorage.removeItem('sessionToken');
-    await this.secureStorage.removeItem('rejectedToken');
-    await Promise.all(eraseHandlers.map(async (handler) => handler()));
+    // These run concurrently, so one failure does not leave the other data for the next account.
+    await Promise.all([
+      this.secureStorage.removeItem('sessionToken'),
+      this.secureStorage.removeItem('rejectedToken'),
+      ...eraseHandlers.map(async (handler) => handler()),
+    ]);
   }
 
   /** Registers cleanup for user data outside the database, such as files and notifications. */

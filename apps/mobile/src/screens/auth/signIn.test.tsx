@@ -92,6 +92,21 @@ describe('disclaimer acceptance', () => {
     );
   });
 
+  it('asks once when Back is pressed twice during a slow sync', async () => {
+    const device = await launchApp({ isSignedIn: false, api: createSignInApi() });
+    await signIn();
+    await screen.findByText('I understand');
+    const pullResponse = Promise.withResolvers();
+    device.api.setHandler('GET /sync/pull', () => pullResponse.promise);
+
+    await pressControl('Back');
+    await pressControl('Back');
+    pullResponse.resolve({ records: [], cursor: '0', hasMore: false });
+    await pressControl('Cancel');
+
+    expect(screen.queryByText('Sign out?')).toBeNull();
+  });
+
   it('resumes onboarding after a restart', async () => {
     const device = await launchApp({ isSignedIn: false, api: createSignInApi() });
     await signIn();

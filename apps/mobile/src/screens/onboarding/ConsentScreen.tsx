@@ -25,7 +25,10 @@ export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
   const signOut = useSignOut();
   const [hasConsented, setHasConsented] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const handleDecline = () => signOut.mutate('thisDevice');
+
+  function handleDecline() {
+    if (!signOut.isPending) signOut.mutate('thisDevice');
+  }
 
   function handleAccept() {
     setIsSubmitted(true);

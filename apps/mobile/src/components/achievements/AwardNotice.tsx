@@ -18,7 +18,7 @@ import { AchievementEmblem } from './AchievementEmblem';
 import { Confetti } from './Confetti';
 
 const VISIBLE_MS = 6_000;
-/** Clears the buttons of a screen's header. */
+/** Positions the notice below the buttons of a screen's header. */
 const TOP_OFFSET = MIN_TOUCH_SIZE + SPACING.xl;
 
 interface AwardNoticeProps {

@@ -1,6 +1,7 @@
 import { REPORT_CYCLE_COUNTS } from '@tidelle/core';
 import { useTranslation } from 'react-i18next';
 
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { Icon, OptionTile, Row, Text } from '../common';
 
 interface ReportRangePickerProps {
@@ -20,7 +21,7 @@ export function ReportRangePicker({ value, includedCycleCount, onChange }: Repor
             key={count}
             label={t('report.cycleCount', { count })}
             selected={count === value}
-            minWidth={44}
+            minWidth={MIN_TOUCH_SIZE}
             onPress={() => onChange(count)}
           >
             <Text variant="subtitle" color={count === value ? 'primary' : 'text'}>

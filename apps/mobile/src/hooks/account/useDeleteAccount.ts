@@ -3,7 +3,7 @@ import { deleteAccount } from '@tidelle/api-client';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { getApiError } from '../../services/api/apiError';
+import { isAccountDeleted } from '../../services/auth/deletedAccount';
 import { useDialog } from '../useDialog';
 
 /** Asks for confirmation, deletes the account on the server, then erases local data. */
@@ -20,7 +20,7 @@ export function useDeleteAccount() {
         await session.eraseLocalData();
       } catch (requestError) {
         // A retry after a lost response receives this code, on which the API client erases.
-        if (getApiError(requestError).code !== 'account_deleted') throw requestError;
+        if (!isAccountDeleted(requestError)) throw requestError;
       }
     },
     onSuccess() {

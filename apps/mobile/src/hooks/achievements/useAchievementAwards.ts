@@ -11,7 +11,7 @@ async function evaluateChanges({ clock, records }: Runtime, keys: readonly Recor
   if (keys.every(({ entity }) => entity === 'achievement' || entity === 'profile')) return [];
   const changes = await records
     .edit((editor) => awardAchievements(editor, keys, clock.getNow()))
-    // The user's edit is already stored, and her next one repeats a failed evaluation.
+    // The edit is already stored, and the next edit repeats a failed evaluation.
     .catch(() => []);
   return ACHIEVEMENT_CODES.filter((code) => changes.some(({ id }) => id === code));
 }

@@ -4,8 +4,6 @@ export const auth = {
   emailPlaceholder: 'you@example.com',
   sendCode: 'Email me a code',
   noTrackers: 'No ads and no trackers.',
-  privacy: 'Privacy',
-  terms: 'Terms',
   code: {
     title: 'Check your email',
     message: 'We sent an 8-digit code to {{email}}. It works for 10 minutes.',

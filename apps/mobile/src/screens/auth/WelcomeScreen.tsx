@@ -57,13 +57,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         <Button
           compact
           variant="text"
-          label={t('auth.privacy')}
+          label={t('legal.privacyLink')}
           onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
         />
         <Button
           compact
           variant="text"
-          label={t('auth.terms')}
+          label={t('legal.termsLink')}
           onPress={() => navigation.navigate('Legal', { document: 'terms' })}
         />
       </Row>

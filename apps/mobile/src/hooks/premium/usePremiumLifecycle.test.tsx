@@ -8,6 +8,8 @@ import {
 } from '../../../test/billingFixture';
 import { ACTIVE_SUBSCRIPTION } from '../../../test/premium';
 
+afterEach(() => jest.useRealTimers());
+
 it('keeps premium after an offline restart', async () => {
   const { device, launchSubscriptionScreen } = await createBillingFixture(ACTIVE_SUBSCRIPTION);
   await launchSubscriptionScreen();
@@ -66,6 +68,19 @@ it('refreshes the subscription after a premium_required response', async () => {
   await act(() => expect(getAccount({ client: device.runtime.api })).rejects.toThrow());
 
   expect(await screen.findByText('Refunded')).toBeOnTheScreen();
+});
+
+it('submits the device receipt again a minute after a failed verification', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  const { api, billing, acceptReceipts, launchSubscriptionScreen } = await createBillingFixture();
+  billing.status.mockResolvedValue(PAID_BILLING_STATUS);
+  api.setFailure(RECEIPT_ROUTE, 503, 'store_unavailable');
+  await launchSubscriptionScreen();
+  acceptReceipts();
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(await screen.findByText('Yearly Premium')).toBeOnTheScreen();
 });
 
 it('loads the subscription when the store status fails', async () => {

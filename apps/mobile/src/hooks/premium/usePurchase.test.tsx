@@ -72,6 +72,21 @@ describe('purchase', () => {
     expect(await screen.findByText('Welcome to Premium')).toBeOnTheScreen();
   });
 
+  it('offers no second purchase while the receipt of an approved one cannot be verified', async () => {
+    const { api, billing, launchPaywall } = await createBillingFixture();
+    billing.purchase.mockResolvedValue({ kind: 'pending' });
+    await launchPaywall();
+    await pressControl(SUBSCRIBE_LABEL);
+    await screen.findByText('Waiting for approval');
+    billing.status.mockResolvedValue(PAID_BILLING_STATUS);
+    api.setFailure(RECEIPT_ROUTE, 503, 'store_unavailable');
+
+    await pressControl('Check again');
+
+    await screen.findByRole('button', { name: 'Check again', disabled: false });
+    expect(screen.queryByText(SUBSCRIBE_LABEL)).toBeNull();
+  });
+
   it('submits an unconfirmed receipt again after a restart', async () => {
     const { api, device, acceptReceipts, launchPaywall } = await createBillingFixture();
     api.setFailure(RECEIPT_ROUTE, 503, 'store_unavailable');
@@ -152,6 +167,21 @@ describe('restore', () => {
     await pressControl('Restore');
 
     expect(await screen.findByText('Linked to another account')).toBeOnTheScreen();
+  });
+
+  it('keeps an unconfirmed receipt when a different one is rejected', async () => {
+    const { api, billing, launchPaywall } = await createBillingFixture();
+    api.setFailure(RECEIPT_ROUTE, 503, 'store_unavailable');
+    await launchPaywall();
+    await pressControl(SUBSCRIBE_LABEL);
+    await screen.findByText('Payment received');
+    billing.restore.mockResolvedValue('receipt-2');
+    api.setFailure(RECEIPT_ROUTE, 409, 'receipt_already_claimed');
+
+    await pressControl('Restore');
+    await pressControl('OK');
+
+    expect(await screen.findByText('Payment received')).toBeOnTheScreen();
   });
 
   it('distinguishes a store error from an empty result', async () => {

@@ -27,7 +27,7 @@ async function confirmReceipt(runtime: Runtime, receipt: string) {
   if (getAccountId() === accountId) {
     // A refresh that started before the purchase would overwrite its result.
     await runtime.queryClient.cancelQueries(createRefreshQuery(runtime));
-    await saveReceiptResult(runtime, result);
+    await saveReceiptResult(runtime, receipt, result);
   }
   return result;
 }

@@ -37,21 +37,35 @@ export async function sendReceipt({ api }: Runtime, receipt: string): Promise<Re
   }
 }
 
-export async function saveReceiptResult(runtime: Runtime, result: ReceiptResult): Promise<void> {
+function readUnconfirmedReceipt({ database }: Runtime): Promise<string | null> {
+  return database.read((queries) => readLocalValue(queries, UNCONFIRMED_RECEIPT));
+}
+
+export async function saveReceiptResult(
+  runtime: Runtime,
+  receipt: string,
+  result: ReceiptResult,
+): Promise<void> {
+  if (result.kind === 'unconfirmed') return;
   if (result.kind === 'accepted')
     await saveLocalValue(runtime, CACHED_SUBSCRIPTION, result.subscription);
-  if (result.kind !== 'unconfirmed') await saveLocalValue(runtime, UNCONFIRMED_RECEIPT, null);
+  // A restored receipt can belong to a different purchase than the stored one.
+  if (receipt === (await readUnconfirmedReceipt(runtime)))
+    await saveLocalValue(runtime, UNCONFIRMED_RECEIPT, null);
 }
 
 /** Resolves to false when a paid receipt still has not reached the server. */
 export async function confirmStoredReceipt(runtime: Runtime): Promise<boolean> {
-  const receipt = await runtime.database.read((queries) =>
-    readLocalValue(queries, UNCONFIRMED_RECEIPT),
-  );
+  const receipt = await readUnconfirmedReceipt(runtime);
   if (receipt === null) return true;
   const result = await sendReceipt(runtime, receipt);
-  await saveReceiptResult(runtime, result);
+  await saveReceiptResult(runtime, receipt, result);
   return result.kind !== 'unconfirmed';
+}
+
+async function cacheServerSubscription(runtime: Runtime, signal: AbortSignal): Promise<void> {
+  const { data } = await getSubscription({ client: runtime.api, signal });
+  await saveLocalValue(runtime, CACHED_SUBSCRIPTION, data);
 }
 
 /** Submitting the device's receipt also makes the server read the store's current state. */
@@ -60,18 +74,15 @@ async function refreshSubscription(
   storeReceipt: string | null,
   signal: AbortSignal,
 ) {
-  const { api, database } = runtime;
-  const receipt =
-    (await database.read((queries) => readLocalValue(queries, UNCONFIRMED_RECEIPT))) ??
-    storeReceipt;
-  if (receipt !== null) {
-    const result = await sendReceipt(runtime, receipt);
-    if (signal.aborted) return;
-    await saveReceiptResult(runtime, result);
-    if (result.kind === 'accepted') return;
-  }
-  const { data } = await getSubscription({ client: api, signal });
-  await saveLocalValue(runtime, CACHED_SUBSCRIPTION, data);
+  const receipt = (await readUnconfirmedReceipt(runtime)) ?? storeReceipt;
+  if (receipt === null) return cacheServerSubscription(runtime, signal);
+  const result = await sendReceipt(runtime, receipt);
+  if (signal.aborted) return;
+  await saveReceiptResult(runtime, receipt, result);
+  if (result.kind === 'accepted') return;
+  await cacheServerSubscription(runtime, signal);
+  // The receipt can be a payment that the server lacks, and only a failed refresh is retried.
+  if (result.kind === 'unconfirmed') throw new Error('receipt was neither accepted nor rejected');
 }
 
 /** The query that updates `CACHED_SUBSCRIPTION`. */

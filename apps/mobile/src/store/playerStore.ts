@@ -31,6 +31,11 @@ export function createPlayerStore() {
   }));
 }
 
+/** Reports whether a track is active or can resume without loading again. */
+export function selectIsInProgress(state: PlayerState): boolean {
+  return selectIsActive(state) || state.status === 'paused';
+}
+
 /** Reports whether audio is playing or will play without another action. */
 export function selectIsActive({ status }: PlayerState): boolean {
   return status === 'loading' || status === 'buffering' || status === 'playing';

@@ -11,6 +11,7 @@ import inhale from '../../../assets/audio/inhale.wav';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { setCueAudioMode } from '../../services/audio/audioMode';
 import { playHaptic } from '../../services/feedback/haptics';
+import { selectIsInProgress } from '../../store/playerStore';
 import type { BreathingSettings } from './useBreathingSettings';
 
 const TONE_ASSETS = { inhale, hold, exhale, finish };
@@ -22,8 +23,8 @@ export function useBreathingCues(step: BreathingStep | null, settings: Breathing
   const tonePlayer = useAudioPlayer();
 
   useEffect(() => {
-    // The mode is global, and a loaded track needs its own for background playback.
-    if (trackPlayer.store.getState().status === 'idle') void setCueAudioMode();
+    // The mode is global, and a track in progress needs its own for background playback.
+    if (!selectIsInProgress(trackPlayer.store.getState())) void setCueAudioMode();
   }, [trackPlayer]);
 
   const playCues = useEffectEvent((newStep: BreathingStep | null) => {

@@ -3,8 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AccessibilityInfo } from 'react-native';
 
-import { getLatestAudioPlayer } from '../../../test/expoAudioMock';
+import { RAIN_TRACK } from '../../../test/audio';
+import { getLatestAudioPlayer, setAudioModeAsync } from '../../../test/expoAudioMock';
 import { launchApp, pressControl, type TestDevice } from '../../../test/TestDevice';
+import { launchWellbeing, playTrack } from '../../../test/wellbeing';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
@@ -98,6 +100,20 @@ it('plays no tone when tones are off', async () => {
   await pressControl('Begin');
 
   expect(getLatestAudioPlayer().play).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['playing', 10, 'doNotMixPersistent'],
+  ['finished', RAIN_TRACK.durationSec, 'mixWithOthers'],
+])('sets the audio mode for a %s track', async (_status, playedSeconds, interruptionMode) => {
+  const { device } = await launchWellbeing();
+  await playTrack(RAIN_TRACK);
+  await act(async () => getLatestAudioPlayer().advancePlayback(playedSeconds));
+  await device.openScreen('Breathing', { pattern: 'box' });
+
+  await pressControl('Begin');
+
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(expect.objectContaining({ interruptionMode }));
 });
 
 it('summarizes a finished session', async () => {

@@ -3,7 +3,7 @@ import type { AgendaEvent, CalendarOverview } from '@tidelle/api-client';
 import { createAccount, getDate } from '../support/accounts';
 import type { Device } from '../support/Device';
 import { SMALL_PHONE, test } from '../support/fixtures';
-import { connectGoogleCalendar, openConsentPage, submitConsent } from '../support/sharing';
+import { connectGoogleCalendar, openConsentPage, submitConsent } from '../support/googleCalendar';
 
 async function captureTodayEvents(device: Device, state: string): Promise<void> {
   await device.page

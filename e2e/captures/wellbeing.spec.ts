@@ -52,9 +52,9 @@ test('library without data', async ({ openDevice }) => {
   await device.setOffline(true);
   await device.tapControl('Wellbeing', 'tab');
   await device.captureScreen('wellbeing-offline-uncached');
-  const { promise: isReleased, resolve: releaseResponse } = Promise.withResolvers<true>();
+  const { promise: releasePromise, resolve: releaseResponse } = Promise.withResolvers<true>();
   await device.page.route(`${API_URL}/tracks`, async (route) => {
-    await isReleased;
+    await releasePromise;
     await route.fulfill({ json: { tracks: [] } });
   });
   await device.setOffline(false);

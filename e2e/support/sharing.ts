@@ -1,6 +1,3 @@
-import type { Page } from '@playwright/test';
-
-import { createEmail } from './accounts';
 import { Device } from './Device';
 
 /** Creates a link on the Share cycle screen and returns its URL. The sheet stays open. */
@@ -21,23 +18,4 @@ export async function openViewerPage(device: Device, url: string): Promise<Devic
   const page = await device.page.context().newPage();
   await page.goto(url);
   return new Device(page);
-}
-
-/** Opens the fake Google's consent page for a Google account that no other test uses. */
-export async function openConsentPage(device: Device): Promise<Page> {
-  const popupPromise = device.page.waitForEvent('popup');
-  await device.tapControl('Connect Google Calendar');
-  const popup = await popupPromise;
-  await popup.getByLabel('Account').fill(createEmail());
-  return popup;
-}
-
-export async function submitConsent(popup: Page, decision: 'Allow' | 'Deny'): Promise<void> {
-  await popup.getByRole('button', { name: decision }).click();
-}
-
-export async function connectGoogleCalendar(device: Device): Promise<void> {
-  await device.openScreen('GoogleCalendar');
-  await submitConsent(await openConsentPage(device), 'Allow');
-  await device.expectText('Connected');
 }

@@ -1,6 +1,6 @@
 import { createAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { connectGoogleCalendar } from '../support/sharing';
+import { connectGoogleCalendar } from '../support/googleCalendar';
 
 test('acceptance 11: Today lists the events with no editing control', async ({ openDevice }) => {
   const device = await openDevice(await createAccount());

@@ -1,6 +1,6 @@
 import type { FeedEvent } from '@tidelle/api-client';
 
-/** Records connections instead of opening them. A test plays the server's part. */
+/** Records connections instead of opening them. Tests emit the server's events. */
 export class FakeWebSocket {
   static instances: FakeWebSocket[] = [];
 

@@ -27,7 +27,20 @@ async function submitDraft() {
   await screen.findByText('You');
 }
 
-it('shows her own post without the pill', async () => {
+async function chooseNameWhileWriting(displayName: string) {
+  const fixture = new CircleFixture();
+  const unnamedAccount = { ...TEST_ACCOUNT, displayName: null };
+  fixture.api.setHandler('GET /account', () => unnamedAccount);
+  fixture.api.setHandler('PATCH /account', () => ({ ...TEST_ACCOUNT, displayName }));
+  const device = await writeDraft(fixture);
+  await act(() => device.runtime.session.cacheAccount(unnamedAccount));
+
+  await pressControl('Choose a name');
+  await fillField('Display name', displayName);
+  await pressControl(/^Save/);
+}
+
+it('shows the user’s own post without the pill', async () => {
   await writeDraft(new CircleFixture());
 
   await submitDraft();
@@ -36,9 +49,14 @@ it('shows her own post without the pill', async () => {
   expect(screen.queryByText('1 new post')).toBeNull();
 });
 
-it('updates the appearance line with the anonymous toggle', async () => {
+it('previews the display name by default', async () => {
   await writeDraft(new CircleFixture());
+
   expect(screen.getByText('You’ll appear as Maya')).toBeOnTheScreen();
+});
+
+it('previews Anonymous with the anonymous toggle on', async () => {
+  await writeDraft(new CircleFixture());
 
   await fireEvent(screen.getByLabelText('Post anonymously'), 'valueChange', true);
 
@@ -97,10 +115,15 @@ it('uses a new idempotency key after an edit', async () => {
   expect(secondSubmission?.idempotencyKey).not.toBe(firstSubmission?.idempotencyKey);
 });
 
-it('shows the wait and disables posting after status 429', async () => {
+it('shows the retry delay after status 429', async () => {
   await submitFailingDraft(429, 'rate_limited', 2400);
 
   expect(screen.getByText(/You can post again in 40 minutes/)).toBeOnTheScreen();
+});
+
+it('disables posting after status 429', async () => {
+  await submitFailingDraft(429, 'rate_limited', 2400);
+
   expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
 });
 
@@ -110,7 +133,7 @@ it('explains a blocked term', async () => {
   expect(screen.getByText(/isn’t allowed in the Circle/)).toBeOnTheScreen();
 });
 
-it('explains a suspension that began while she was writing', async () => {
+it('explains a suspension that began after the composer opened', async () => {
   const fixture = new CircleFixture();
   await writeDraft(fixture);
   fixture.api.setFailure('POST /posts', 403, 'circle_suspended');
@@ -164,18 +187,14 @@ it('offers Premium when the server reports that the subscription ended', async (
   expect(await screen.findByText('Continue with Premium')).toBeOnTheScreen();
 });
 
-it('asks for a name before the first named post and keeps the draft', async () => {
-  const fixture = new CircleFixture();
-  const unnamedAccount = { ...TEST_ACCOUNT, displayName: null };
-  fixture.api.setHandler('GET /account', () => unnamedAccount);
-  fixture.api.setHandler('PATCH /account', () => ({ ...TEST_ACCOUNT, displayName: 'Ines' }));
-  const device = await writeDraft(fixture);
-  await act(() => device.runtime.session.cacheAccount(unnamedAccount));
-
-  await pressControl('Choose a name');
-  await fillField('Display name', 'Ines');
-  await pressControl(/^Save/);
+it('asks for a name before the first named post', async () => {
+  await chooseNameWhileWriting('Ines');
 
   expect(await screen.findByText('You’ll appear as Ines')).toBeOnTheScreen();
-  expect(screen.getByDisplayValue(DRAFT_BODY)).toBeOnTheScreen();
+});
+
+it('keeps the draft while a name is chosen', async () => {
+  await chooseNameWhileWriting('Ines');
+
+  expect(await screen.findByDisplayValue(DRAFT_BODY)).toBeOnTheScreen();
 });

@@ -38,14 +38,14 @@ it('shows a failed report in its form', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/can’t connect/);
 });
 
-it('offers neither report nor block for her own post', async () => {
+it('offers neither report nor block for the user’s own post', async () => {
   await openOptions({ isMine: true });
   await screen.findByText('Delete');
 
   expect(screen.queryByText(/^(Report|Block)/)).toBeNull();
 });
 
-it('deletes her own post after confirmation', async () => {
+it('deletes the user’s own post after confirmation', async () => {
   const { post } = await openOptions({ isMine: true });
 
   await pressControl(/only deleted/);

@@ -12,7 +12,7 @@ export function SubscriptionRow() {
   const { status, planId } = useSubscription() ?? FREE_SUBSCRIPTION;
   const { incompletePurchase } = useSubscriptionRefresh();
 
-  function getValue(): string {
+  function getStatusLabel(): string {
     if (status === 'active' && planId) return t(`premium.plans.${planId}.name`);
     if (incompletePurchase) return t('premium.subscription.pending');
     return t(`premium.subscription.statuses.${status}.label`);
@@ -23,7 +23,7 @@ export function SubscriptionRow() {
       icon="star"
       tone="warning"
       label={t('premium.subscription.title')}
-      value={getValue()}
+      value={getStatusLabel()}
       onPress={() => navigation.navigate('Subscription')}
     />
   );

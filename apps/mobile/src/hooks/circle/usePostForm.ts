@@ -10,7 +10,6 @@ import { formatDuration } from '../../i18n/formatters';
 import { saveLocalValue } from '../../runtime/localQuery';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { getApiError } from '../../services/api/apiError';
-import { createRefreshQuery } from '../../services/billing/subscriptionCache';
 import { invalidatePosts } from '../../services/circle/postCache';
 import {
   createDraftValue,
@@ -37,10 +36,7 @@ function useCreatePost(target: PostTarget) {
       await invalidatePosts(runtime.queryClient);
     },
     async onError(error) {
-      const { code } = getApiError(error);
-      if (code === 'premium_required')
-        await runtime.queryClient.invalidateQueries(createRefreshQuery(runtime));
-      if (code === 'circle_suspended')
+      if (getApiError(error).code === 'circle_suspended')
         await runtime.queryClient.invalidateQueries({ queryKey: MEMBERSHIP_KEY });
     },
   });

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { readShareSnapshot } from '../../services/sharing/shareSnapshot';
 import { useSession } from '../auth/useSession';
-import { buildShareListQuery } from './useShares';
+import { createShareListQuery } from './useShares';
 
 /** Uploads the viewer page's snapshot after each sync that changes it, while the user has a link. */
 export function useShareSnapshotUpload(): void {
@@ -22,7 +22,7 @@ export function useShareSnapshotUpload(): void {
       );
       if (fingerprint === lastFingerprint) return;
       // The list is fetched each time, because another device can have created a link.
-      const { shares } = await queryClient.query(buildShareListQuery(api));
+      const { shares } = await queryClient.query(createShareListQuery(api));
       if (shares.length > 0)
         await saveShareSnapshot({ client: api, body: snapshot, signal: abortController.signal });
       lastFingerprint = fingerprint;

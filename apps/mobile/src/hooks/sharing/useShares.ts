@@ -7,7 +7,7 @@ import { playHaptic } from '../../services/feedback/haptics';
 import { showToast } from '../../services/feedback/toast';
 import { readShareSnapshot } from '../../services/sharing/shareSnapshot';
 
-export function buildShareListQuery(api: Client) {
+export function createShareListQuery(api: Client) {
   return queryOptions({
     queryKey: ['shares'],
     queryFn: async () => (await listShares({ client: api })).data,
@@ -15,7 +15,7 @@ export function buildShareListQuery(api: Client) {
 }
 
 export function useShareList() {
-  return useQuery(buildShareListQuery(useRuntime().api));
+  return useQuery(createShareListQuery(useRuntime().api));
 }
 
 export function useCreateShare() {
@@ -31,14 +31,14 @@ export function useCreateShare() {
     },
     onSuccess: () => playHaptic('success'),
     // A request that failed can still have created a link, so the list is always refetched.
-    onSettled: () => void queryClient.invalidateQueries(buildShareListQuery(api)),
+    onSettled: () => void queryClient.invalidateQueries(createShareListQuery(api)),
   });
 }
 
 export function useRevokeShare({ id }: Share) {
   const { t } = useTranslation();
   const { api, queryClient } = useRuntime();
-  const { queryKey } = buildShareListQuery(api);
+  const { queryKey } = createShareListQuery(api);
   return useMutation({
     mutationFn: () => revokeShare({ client: api, path: { id } }),
     async onSuccess() {

@@ -10,7 +10,7 @@ async function openCircle(api: FakeApi) {
   return device;
 }
 
-it('shows the groups only after the rules are accepted', async () => {
+async function openCircleAsNewMember() {
   const { api } = new CircleFixture();
   api.setHandler('POST /circle/membership', () => null);
   api.setHandler('GET /circle/membership', () => ({
@@ -19,7 +19,16 @@ it('shows the groups only after the rules are accepted', async () => {
   }));
   await openCircle(api);
   await screen.findByText('Welcome to the Circle');
+}
+
+it('hides the groups until the rules are accepted', async () => {
+  await openCircleAsNewMember();
+
   expect(screen.queryByText('PMS SOS')).toBeNull();
+});
+
+it('shows the groups after the rules are accepted', async () => {
+  await openCircleAsNewMember();
 
   await pressControl('I agree to the rules');
 

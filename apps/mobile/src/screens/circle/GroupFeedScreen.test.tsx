@@ -15,6 +15,13 @@ async function openFeedWithPost() {
   return { fixture, post, device };
 }
 
+async function receiveTwoLivePosts() {
+  const { fixture } = await openFeedWithPost();
+  await fixture.emitEvent('post.created', fixture.addPost());
+  await fixture.emitEvent('post.created', fixture.addPost({ body: 'Live post' }));
+  await screen.findByText('2 new posts');
+}
+
 it('shows an empty state for a group without posts', async () => {
   await new CircleFixture().openFeed();
 
@@ -54,12 +61,14 @@ it('retries a failed next page', async () => {
   expect(await screen.findByText(olderPost.body)).toBeOnTheScreen();
 });
 
-it('withholds live posts until the pill is pressed', async () => {
-  const { fixture } = await openFeedWithPost();
-  await fixture.emitEvent('post.created', fixture.addPost());
-  await fixture.emitEvent('post.created', fixture.addPost({ body: 'Live post' }));
-  await screen.findByText('2 new posts');
+it('withholds live posts while the pill is shown', async () => {
+  await receiveTwoLivePosts();
+
   expect(screen.queryByText('Live post')).toBeNull();
+});
+
+it('reveals live posts when the pill is pressed', async () => {
+  await receiveTwoLivePosts();
 
   await pressControl('2 new posts');
 

@@ -24,7 +24,7 @@ it('appends a sent reply', async () => {
   expect(await screen.findByText('Same here')).toBeOnTheScreen();
 });
 
-it('locks anonymity under her own anonymous post', async () => {
+it('locks anonymity under the user’s own anonymous post', async () => {
   await openThread({ isMine: true, authorName: null });
 
   await pressControl('Write a reply');

@@ -135,9 +135,9 @@ it('stays failed when a status event follows an error', async () => {
 it('does not start a track that was stopped while loading', async () => {
   const player = createPlayer();
 
-  const loading = player.playTrack(RAIN_TRACK);
+  const playPromise = player.playTrack(RAIN_TRACK);
   player.stopPlayback();
-  await loading;
+  await playPromise;
 
   expect(createAudioPlayer).not.toHaveBeenCalled();
 });

@@ -54,4 +54,6 @@ export const RootStack = createStackNavigator<RootStackParamList>();
 export const MODAL_OPTIONS: StackNavigationOptions = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
+  // The screen below keeps its layout, so closing does not wait for it.
+  detachPreviousScreen: false,
 };

@@ -15,13 +15,17 @@ interface DayLogFieldsProps {
   rankedSymptoms: string[];
 }
 
+/** Subscribes separately, because each submission publishes new errors and would render the picker. */
+function SymptomsError({ control }: Pick<DayLogFieldsProps, 'control'>) {
+  return <FieldError message={useFormState({ control }).errors.symptoms?.message} />;
+}
+
 /** Memoized so that the state changes of a save do not render the pickers again. */
 export const DayLogFields = memo(function DayLogFields({
   control,
   rankedSymptoms,
 }: DayLogFieldsProps) {
   const { t } = useTranslation();
-  const { errors } = useFormState({ control });
   return (
     <>
       <Controller
@@ -50,7 +54,7 @@ export const DayLogFields = memo(function DayLogFields({
           />
         )}
       />
-      <FieldError message={errors.symptoms?.message} />
+      <SymptomsError control={control} />
       <Controller
         control={control}
         name="note"
@@ -59,7 +63,7 @@ export const DayLogFields = memo(function DayLogFields({
             countCodePoints(note) <= MAX_NOTE_LENGTH ||
             t('errors.tooLong', { limit: MAX_NOTE_LENGTH }),
         }}
-        render={({ field }) => (
+        render={({ field, fieldState }) => (
           <TextField
             multiline
             label={t('dayLog.note')}
@@ -67,7 +71,7 @@ export const DayLogFields = memo(function DayLogFields({
             placeholder={t('dayLog.notePlaceholder')}
             characterLimit={MAX_NOTE_LENGTH}
             value={field.value}
-            error={errors.note?.message}
+            error={fieldState.error?.message}
             onChangeText={field.onChange}
           />
         )}

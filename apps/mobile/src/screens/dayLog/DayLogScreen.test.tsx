@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { DayEntry } from '@tidelle/core';
+import { MAX_SYMPTOM_COUNT, type DayEntry } from '@tidelle/core';
 
 import { pullRecord } from '../../../test/sync';
 import { fillField, launchApp, pressControl, type TestDevice } from '../../../test/TestDevice';
@@ -85,6 +85,22 @@ it('rejects a note of 501 code points', async () => {
   await pressControl('Save');
 
   expect(await screen.findByText('Please shorten this to 500 characters.')).toBeOnTheScreen();
+});
+
+it('rejects more symptoms than the limit', async () => {
+  const symptoms = Array.from({ length: MAX_SYMPTOM_COUNT }, (_value, index) => `custom:${index}`);
+  const device = await launchApp({
+    seedRecords: (editor) => editor.saveRecord('dayEntry', { ...STORED_ENTRY, symptoms }),
+  });
+  await device.openScreen('DayLog', { date: STORED_ENTRY.date });
+
+  await pressControl('Show all');
+  await pressControl('Cramps', 'checkbox');
+  await pressControl('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    new RegExp(`${MAX_SYMPTOM_COUNT} symptoms`),
+  );
 });
 
 it('starts a period when the question is accepted', async () => {

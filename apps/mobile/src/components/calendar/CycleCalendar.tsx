@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, addMonths, buildCalendarMarks, toDayNumber, type LocalDate } from '@tidelle/core';
+import { buildCalendarMarks, toDayNumber, type LocalDate } from '@tidelle/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCycleHistory } from '../../hooks/cycle/useCycleHistory';
-import { useDayEntries } from '../../hooks/cycle/useDayEntries';
+import { useEntryDates } from '../../hooks/cycle/useDayEntries';
 import { useProfile } from '../../hooks/useProfile';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../i18n/formatters';
@@ -29,10 +29,7 @@ export function CycleCalendar({ month, onMonthChange }: CycleCalendarProps) {
     () => buildCalendarMarks(history, today, hideFertileDays),
     [history, today, hideFertileDays],
   );
-  const { data: entries } = useDayEntries({
-    startDate: month,
-    endDate: addDays(addMonths(month, 1), -1),
-  });
+  const { data: entryDates } = useEntryDates();
 
   const handleDayPress = useCallback(
     (date: LocalDate, description: string) => {
@@ -44,7 +41,7 @@ export function CycleCalendar({ month, onMonthChange }: CycleCalendarProps) {
 
   function renderDay(date: LocalDate) {
     const mark = marks.get(toDayNumber(date));
-    const hasEntry = entries?.some((entry) => entry.date === date);
+    const hasEntry = entryDates?.has(date);
     const label = [
       formatDate(date, 'weekdayDayMonth'),
       date === today && t('calendar.isToday'),

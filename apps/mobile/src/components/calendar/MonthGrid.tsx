@@ -1,7 +1,7 @@
 import { addMonths, listWeekdays, type LocalDate } from '@tidelle/core';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 
 import { SPACING } from '../../constants/theme';
@@ -26,10 +26,34 @@ function DaySlot({ date }: { date?: DateData }) {
   return date && renderDay(date.dateString);
 }
 
+const WeekdayLabels = memo(function WeekdayLabels({ weekStart }: { weekStart: number }) {
+  return (
+    <Row aria-hidden testID="weekday-labels" style={styles.weekdays}>
+      {listWeekdays(weekStart).map((weekday) => (
+        <Text
+          key={weekday}
+          variant="caption"
+          weight={600}
+          color="textMuted"
+          align="center"
+          style={styles.weekday}
+        >
+          {formatWeekday(weekday, 'narrow')}
+        </Text>
+      ))}
+    </Row>
+  );
+});
+
 export function MonthGrid({ month, onMonthChange, renderDay }: MonthGridProps) {
   const { t } = useTranslation();
   const weekStart = useWeekStart();
-  const weekdays = listWeekdays(weekStart);
+
+  function changeMonth(offset: -1 | 1) {
+    const newMonth = addMonths(month, offset);
+    onMonthChange(newMonth);
+    AccessibilityInfo.announceForAccessibility(formatDate(newMonth, 'monthYear'));
+  }
 
   return (
     <Column style={styles.container}>
@@ -38,7 +62,7 @@ export function MonthGrid({ month, onMonthChange, renderDay }: MonthGridProps) {
           plain
           icon="chevron-back"
           label={t('calendar.previousMonth')}
-          onPress={() => onMonthChange(addMonths(month, -1))}
+          onPress={() => changeMonth(-1)}
         />
         <Text role="heading" variant="heading" align="center">
           {formatDate(month, 'monthYear')}
@@ -47,37 +71,26 @@ export function MonthGrid({ month, onMonthChange, renderDay }: MonthGridProps) {
           plain
           icon="chevron-forward"
           label={t('calendar.nextMonth')}
-          onPress={() => onMonthChange(addMonths(month, 1))}
+          onPress={() => changeMonth(1)}
         />
       </Row>
-      <Row aria-hidden testID="weekday-labels" style={styles.weekdays}>
-        {weekdays.map((weekday) => (
-          <Text
-            key={weekday}
-            variant="caption"
-            weight={600}
-            color="textMuted"
-            align="center"
-            style={styles.weekday}
-          >
-            {formatWeekday(weekday, 'narrow')}
-          </Text>
-        ))}
-      </Row>
+      <WeekdayLabels weekStart={weekStart} />
       <RenderDayContext value={renderDay}>
         {/* Swiping requires the library's header, so it stays mounted and hidden. */}
         <Calendar
+          // The library follows a changed month in an effect, after rendering the previous one again.
+          key={month}
           enableSwipeMonths
           hideExtraDays
           hideArrows
           hideDayNames
-          initialDate={month}
+          current={month}
           firstDay={weekStart}
           theme={CALENDAR_THEME}
           headerStyle={styles.hidden}
           dayComponent={DaySlot}
-          onPressArrowLeft={() => onMonthChange(addMonths(month, -1))}
-          onPressArrowRight={() => onMonthChange(addMonths(month, 1))}
+          onPressArrowLeft={() => changeMonth(-1)}
+          onPressArrowRight={() => changeMonth(1)}
         />
       </RenderDayContext>
     </Column>

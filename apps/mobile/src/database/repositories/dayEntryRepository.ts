@@ -1,5 +1,11 @@
-import { isDayEntryEmpty, rankSymptoms, type DateRange, type DayEntry } from '@tidelle/core';
-import { between, desc, ne } from 'drizzle-orm';
+import {
+  isDayEntryEmpty,
+  rankSymptoms,
+  type DateRange,
+  type DayEntry,
+  type LocalDate,
+} from '@tidelle/core';
+import { between, desc, ne, sql } from 'drizzle-orm';
 
 import type { Queries } from '../LocalDatabase';
 import type { RecordEditor } from '../RecordEditor';
@@ -17,6 +23,14 @@ export function listDayEntries(
     .from(dayEntries)
     .where(between(date, startDate, endDate))
     .orderBy(date);
+}
+
+/** Returns the dates that have an entry. SQLite aggregates them into one row. */
+export async function readEntryDates(queries: Queries): Promise<Set<LocalDate>> {
+  const [row] = await queries
+    .select({ dates: sql<string>`json_group_array(${dayEntries.id})` })
+    .from(dayEntries);
+  return new Set(JSON.parse(row?.dates ?? '[]') as LocalDate[]);
 }
 
 export async function listRankedSymptoms(queries: Queries): Promise<string[]> {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getMonthStart, type LocalDate } from '@tidelle/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CycleCalendar } from '../../components/calendar/CycleCalendar';
@@ -9,6 +9,17 @@ import { Disclaimer, IconButton, Screen, TabHeader } from '../../components/comm
 import { PeriodButton } from '../../components/cycle/PeriodButton';
 import { useToday } from '../../hooks/useToday';
 import { useRuntime } from '../../runtime/RuntimeContext';
+
+/** Memoized because it does not depend on the displayed month. */
+const TodaySection = memo(function TodaySection() {
+  return (
+    <>
+      <TodaySummaryCard />
+      <PeriodButton variant="primary" />
+      <Disclaimer />
+    </>
+  );
+});
 
 export function CalendarScreen() {
   const { t } = useTranslation();
@@ -39,9 +50,7 @@ export function CalendarScreen() {
   return (
     <Screen header={header} onRefresh={() => sync.runSync()}>
       <CycleCalendar month={month} onMonthChange={setSelectedMonth} />
-      <TodaySummaryCard />
-      <PeriodButton variant="primary" />
-      <Disclaimer />
+      <TodaySection />
     </Screen>
   );
 }

@@ -118,6 +118,18 @@ it('keeps the cursor when a page cannot be stored', async () => {
   expect(await database.read((queries) => readLocalValue(queries, SYNC_CURSOR))).toBeNull();
 });
 
+it('keeps a page when the request for the next one fails', async () => {
+  const { server, database, startSync } = await createFixture();
+  server.setHandler('GET /sync/pull', ({ query }) => {
+    if (query.has('since')) throw new ApiFailure(503, 'internal');
+    return { records: [], cursor: '1', hasMore: true };
+  });
+
+  await startSync();
+
+  expect(await database.read((queries) => readLocalValue(queries, SYNC_CURSOR))).toBe('1');
+});
+
 it('discards a response that arrives after stop', async () => {
   const { server, database, sync, startSync } = await createFixture();
   server.setHandler('GET /sync/pull', () => {

@@ -2,6 +2,7 @@ import {
   pullRecords,
   pushRecords,
   type Client,
+  type PullPage,
   type PushResult,
   type SyncRecord,
 } from '@tidelle/api-client';
@@ -70,22 +71,32 @@ async function pushPendingRecords(context: SyncContext): Promise<void> {
   }
 }
 
+async function fetchPage({ api, signal }: SyncContext, cursor: string | null): Promise<PullPage> {
+  const { data } = await pullRecords({
+    client: api,
+    signal,
+    query: { since: cursor ?? undefined },
+  });
+  return data;
+}
+
+async function storePage(context: SyncContext, page: PullPage): Promise<void> {
+  await commitResponse(context, async (queries) => {
+    await writeLocalValue(queries, SYNC_CURSOR, page.cursor);
+    return applyRemoteRecords(queries, page.records);
+  });
+  context.onPagePulled?.(page.records.length);
+}
+
+/** Downloads each page while the previous one is stored. */
 async function pullRemoteRecords(context: SyncContext): Promise<void> {
-  const { api, records, signal } = context;
-  for (;;) {
-    const cursor = await records.database.read((queries) => readLocalValue(queries, SYNC_CURSOR));
-    const { data: page } = await pullRecords({
-      client: api,
-      signal,
-      query: { since: cursor ?? undefined },
-    });
-    await commitResponse(context, async (queries) => {
-      await writeLocalValue(queries, SYNC_CURSOR, page.cursor);
-      return applyRemoteRecords(queries, page.records);
-    });
-    context.onPagePulled?.(page.records.length);
-    if (!page.hasMore) return;
-  }
+  const cursor = await context.records.database.read((queries) =>
+    readLocalValue(queries, SYNC_CURSOR),
+  );
+  let page = await fetchPage(context, cursor);
+  while (page.hasMore)
+    [page] = await Promise.all([fetchPage(context, page.cursor), storePage(context, page)]);
+  await storePage(context, page);
 }
 
 /** Pushes every pending record and then pulls until the local data is current. */

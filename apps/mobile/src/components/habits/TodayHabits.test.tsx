@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createChecks, createHabit, seedHabits, STRETCH_STEPS } from '../../../test/habits';
 import { launchApp, pressControl } from '../../../test/TestDevice';
+import { saveDayEntry } from '../../database/repositories/dayEntryRepository';
 import * as streakRepository from '../../database/repositories/streakRepository';
 import * as cardModule from './TodayHabitCard';
 
@@ -91,6 +92,27 @@ describe('a check', () => {
     expect(readStreaks).not.toHaveBeenCalled();
   });
 });
+
+it.each([
+  ['2026-11-07', 1],
+  ['2026-10-20', 0],
+])(
+  'with a period open since 1 November, an entry on %s reloads the streaks %i times',
+  async (date, expectedCount) => {
+    const device = await launchApp({ periods: [['2026-11-01']], seedRecords: seedHabits([WATER]) });
+    await screen.findByText('0 of 1 done');
+    await device.runSync();
+    const readStreaks = jest.spyOn(streakRepository, 'readStreaks');
+
+    await act(() =>
+      device.runtime.records.edit((editor) =>
+        saveDayEntry(editor, { date, flow: 'light', mood: null, symptoms: [], note: null }),
+      ),
+    );
+
+    expect(readStreaks).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 it('clears the checkboxes at midnight', async () => {
   const device = await launchApp({

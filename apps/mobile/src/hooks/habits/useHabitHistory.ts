@@ -8,8 +8,8 @@ import {
 } from '@tidelle/core';
 import { useMemo } from 'react';
 
+import { combineQueries } from '../combineQueries';
 import { useLocalQuery } from '../useLocalQuery';
-import { combineQueries } from './combineQueries';
 import { buildCheckedDaysQuery } from './useCheckedDays';
 import { useHabits } from './useHabits';
 

@@ -1,12 +1,13 @@
-import { addDays, type DateRange, type Habit } from '@tidelle/core';
+import { addDays, isPeriodOpen, type DateRange, type Habit } from '@tidelle/core';
 
 import { parseCheckKey } from '../../database/repositories/habitCheckRepository';
 import { listHabits } from '../../database/repositories/habitRepository';
 import { readStreaks } from '../../database/repositories/streakRepository';
 import type { LocalQuery } from '../../runtime/localQuery';
+import { combineQueries } from '../combineQueries';
+import { useCycleHistory } from '../cycle/useCycleHistory';
 import { useLocalQuery } from '../useLocalQuery';
 import { useToday } from '../useToday';
-import { combineQueries } from './combineQueries';
 import { useCheckedDays } from './useCheckedDays';
 
 const HABITS_QUERY: LocalQuery<Habit[]> = {
@@ -23,10 +24,16 @@ export function useHabits() {
 /** The streaks through yesterday, which a check on today does not reload. */
 function usePastStreaks() {
   const today = useToday();
+  const { cycles } = useCycleHistory();
   return useLocalQuery({
     queryKey: ['pastStreaks', today],
     read: (queries) => readStreaks(queries, addDays(today, -1), today),
-    dependsOnRecord: (key) => key.entity !== 'achievement' && parseCheckKey(key)?.date !== today,
+    dependsOnRecord(key) {
+      // A day entry changes phases only by extending a period that has no logged end.
+      if (key.entity === 'dayEntry')
+        return cycles.some((cycle) => cycle.startDate <= key.id && isPeriodOpen(cycle, key.id));
+      return key.entity !== 'achievement' && parseCheckKey(key)?.date !== today;
+    },
   });
 }
 

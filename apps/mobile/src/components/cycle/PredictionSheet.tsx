@@ -1,18 +1,10 @@
 import { getPhaseBoundaries, getVisiblePhase, type PredictedStatus } from '@tidelle/core';
 import { useTranslation } from 'react-i18next';
 
+import { PHASE_ICONS } from '../../constants/phaseIcons';
 import { useProfile } from '../../hooks/useProfile';
 import { formatDate } from '../../i18n/formatters';
 import { Badge, Banner, Button, Card, ListGroup, ListRow, Row, Sheet, Text } from '../common';
-
-const PHASE_ICONS = {
-  menstruation: 'water',
-  follicular: 'leaf',
-  fertile: 'flower',
-  ovulation: 'flower',
-  luteal: 'moon',
-  pms: 'cloudy-night',
-} as const;
 
 interface PredictionSheetProps {
   status: PredictedStatus;

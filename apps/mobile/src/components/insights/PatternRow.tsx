@@ -1,18 +1,11 @@
-import type { CyclePattern, PatternPhase } from '@tidelle/core';
+import type { CyclePattern } from '@tidelle/core';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PHASE_ICONS } from '../../constants/phaseIcons';
 import { PHASE_COLORS, RADIUS } from '../../constants/theme';
 import { formatSymptom } from '../../i18n/formatters';
-import { Column, IconTile, Row, Text, type IconName } from '../common';
-
-const PHASE_ICONS: Record<PatternPhase, IconName> = {
-  menstruation: 'water',
-  follicular: 'leaf',
-  fertile: 'flower',
-  luteal: 'moon',
-  pms: 'cloudy',
-};
+import { Column, IconTile, Row, Text } from '../common';
 
 export function PatternRow({ pattern }: { pattern: CyclePattern }) {
   const { t } = useTranslation();

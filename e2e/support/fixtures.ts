@@ -20,18 +20,26 @@ export const LARGE_TEXT_PHONE = { ...SMALL_PHONE, fontScale: 2 };
 
 export const test = baseTest.extend<{ openDevice: OpenDevice }>({
   // Every test also fails on an uncaught error or a request to a host other than the server.
-  async openDevice({ browser }, provideFixture, { project }) {
+  async openDevice({ browser, launchOptions }, provideFixture, { project }) {
     const contexts: BrowserContext[] = [];
     const violations: string[] = [];
 
     await provideFixture(async (account, { fontScale = 1, ...options } = {}) => {
-      const context = await browser.newContext({
+      const contextOptions = {
         viewport: { width: 390, height: 844 },
         deviceScaleFactor: project.name === 'screenshots' ? 2 : 1,
         locale: 'en-GB',
         timezoneId: 'UTC',
         ...options,
-      });
+      };
+      // An incognito context sends each SQLite read and write to the browser process. A temporary
+      // profile uses real files, as a phone does, but needs a browser of its own.
+      const context =
+        project.name === 'bench'
+          ? await browser
+              .browserType()
+              .launchPersistentContext('', { ...launchOptions, ...contextOptions })
+          : await browser.newContext(contextOptions);
       contexts.push(context);
       await context.route(
         ({ origin }) => origin !== API_URL && origin !== APP_URL,

@@ -16,14 +16,23 @@ export function getLoggedPeriodLength({ startDate, endDate }: Period): number | 
   return endDate === null ? null : getCycleDay(startDate, endDate);
 }
 
-export function calculatePeriodLength(periods: readonly Period[]): number {
-  const lengths = periods.map(getLoggedPeriodLength).filter((length) => length !== null);
+/** Omits the periods without an end. */
+export function listPeriodLengths(periods: readonly Period[]): number[] {
+  return periods.map(getLoggedPeriodLength).filter((length) => length !== null);
+}
+
+export function estimatePeriodLength(lengths: readonly number[]): number {
   return lengths.length === 0 ? DEFAULT_PERIOD_LENGTH : Math.round(calculateMean(lengths));
+}
+
+export function calculatePeriodLength(periods: readonly Period[]): number {
+  return estimatePeriodLength(listPeriodLengths(periods));
 }
 
 /** Returns the logged length; without one, `meanLength` extended to the last bleeding day. */
 export function getDisplayedPeriodLength(cycle: Cycle, meanLength: number): number {
-  const lastBleedingDay = getCycleDay(cycle.startDate, cycle.lastBleedingDate ?? cycle.startDate);
+  const { startDate, lastBleedingDate } = cycle;
+  const lastBleedingDay = lastBleedingDate ? getCycleDay(startDate, lastBleedingDate) : 1;
   return getLoggedPeriodLength(cycle) ?? Math.max(meanLength, lastBleedingDay);
 }
 

@@ -24,8 +24,9 @@ interface LengthEstimate extends Pick<Prediction, 'cycleLength' | 'confidence' |
 function calculateWeightedLength(lengths: readonly number[]): number {
   let weightedSum = 0;
   let weightSum = 0;
-  [...lengths].reverse().forEach((length, index) => {
-    const weight = RECENT_LENGTH_COUNT - index;
+  lengths.forEach((length, index) => {
+    const newerLengthCount = lengths.length - 1 - index;
+    const weight = RECENT_LENGTH_COUNT - newerLengthCount;
     weightedSum += weight * length;
     weightSum += weight;
   });
@@ -45,16 +46,26 @@ function calculateHalfWidth(lengths: readonly number[], cycleLength: number): nu
   return Math.round(WINDOW_STANDARD_DEVIATIONS * Math.sqrt(variance));
 }
 
+/** `lengths` are the recent valid lengths, oldest first. */
+export function predictCycleLength(
+  lengths: readonly number[],
+  typicalLength: number | null,
+): number {
+  return lengths.length < MIN_LEARNED_LENGTH_COUNT
+    ? (typicalLength ?? DEFAULT_CYCLE_LENGTH)
+    : calculateWeightedLength(lengths);
+}
+
 function estimateLength(lengths: readonly number[], typicalLength: number | null): LengthEstimate {
+  const cycleLength = predictCycleLength(lengths, typicalLength);
   if (lengths.length < MIN_LEARNED_LENGTH_COUNT) {
     return {
-      cycleLength: typicalLength ?? DEFAULT_CYCLE_LENGTH,
+      cycleLength,
       lengthSource: typicalLength === null ? 'default' : 'typical',
       confidence: 'low',
       halfWidth: DEFAULT_HALF_WIDTH,
     };
   }
-  const cycleLength = calculateWeightedLength(lengths);
   return {
     cycleLength,
     lengthSource: 'learned',

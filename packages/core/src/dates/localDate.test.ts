@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import {
   addDays,
   countDaysBetween,
-  createDayNumberParser,
   fromDayNumber,
   getWeekday,
+  indexByDayOffset,
   isLocalDate,
   toDayNumber,
   toInstant,
@@ -47,10 +47,26 @@ it.each(['2026-02-30', '2026-13-01', '2026-1-1', 'tomorrow', ''])(
   },
 );
 
-it('parses a sequence of dates in any order', async () => {
-  const property = fc.property(fc.array(fc.integer({ min: -60, max: 900 })), (dayNumbers) => {
-    expect(dayNumbers.map(fromDayNumber).map(createDayNumberParser())).toEqual(dayNumbers);
+it('indexes items in any order by their day offset', async () => {
+  const property = fc.property(fc.uniqueArray(fc.nat(900)), (offsets) => {
+    const items = offsets.map((offset) => ({ date: fromDayNumber(offset - 60) }));
+
+    const itemsByOffset = indexByDayOffset(items, -60);
+
+    expect(offsets.map((offset) => itemsByOffset[offset])).toEqual(items);
   });
 
   await fc.assert(property, { seed: 1 });
+});
+
+it('indexes consecutive dates across a leap day and a new year', () => {
+  const items = Array.from({ length: 400 }, (_value, index) => ({
+    date: addDays('2027-12-15', index),
+  }));
+
+  expect(indexByDayOffset(items, toDayNumber('2027-12-15'))).toEqual(items);
+});
+
+it('indexes no item before the first day', () => {
+  expect(indexByDayOffset([{ date: '2026-10-31' }], toDayNumber('2026-11-01'))).toEqual([]);
 });

@@ -9,7 +9,11 @@ export interface DateRange {
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
-const ZERO_CHAR_CODE = 48;
+/** `-01` to `-31`. */
+const DAY_SUFFIXES = Array.from(
+  { length: 31 },
+  (_value, index) => `-${String(index + 1).padStart(2, '0')}`,
+);
 
 /** Returns the days since 1970-01-01. Loops over days should convert once and use integers. */
 export function toDayNumber(date: LocalDate): number {
@@ -18,19 +22,33 @@ export function toDayNumber(date: LocalDate): number {
   return Math.round(Date.parse(date) / MILLISECONDS_PER_DAY);
 }
 
-/** Returns a `toDayNumber` for sorted dates, which calls `Date.parse` once per month. */
-export function createDayNumberParser(): (date: LocalDate) => number {
-  let monthPrefix = '1970-01';
-  let monthStartNumber = 0;
-  return (date) => {
-    if (!date.startsWith(monthPrefix)) {
-      monthPrefix = date.slice(0, 7);
-      monthStartNumber = toDayNumber(getMonthStart(date));
+/**
+ * Returns a sparse array that holds each item at the offset of its date from `firstDayNumber`.
+ * `items` may be unordered; when they are sorted, `Date.parse` is called once per month.
+ */
+export function indexByDayOffset<Item extends { date: LocalDate }>(
+  items: readonly Item[],
+  firstDayNumber: number,
+): (Item | undefined)[] {
+  const itemsByOffset: Item[] = [];
+  let month = '1970-01';
+  let monthOffset = -firstDayNumber;
+  let dayIndex = 0;
+  for (const item of items) {
+    const { date } = item;
+    dayIndex += 1;
+    // Most dates follow the previous one, and confirming that costs less than parsing.
+    if (date !== month + (DAY_SUFFIXES[dayIndex] ?? '')) {
+      dayIndex = Number(date.slice(8)) - 1;
+      if (!date.startsWith(month)) {
+        month = date.slice(0, 7);
+        monthOffset = toDayNumber(date) - dayIndex - firstDayNumber;
+      }
     }
-    const dayOfMonth =
-      (date.charCodeAt(8) - ZERO_CHAR_CODE) * 10 + date.charCodeAt(9) - ZERO_CHAR_CODE;
-    return monthStartNumber + dayOfMonth - 1;
-  };
+    const offset = monthOffset + dayIndex;
+    if (offset >= 0) itemsByOffset[offset] = item;
+  }
+  return itemsByOffset;
 }
 
 export function fromDayNumber(dayNumber: number): LocalDate {
@@ -40,6 +58,12 @@ export function fromDayNumber(dayNumber: number): LocalDate {
 export function isLocalDate(text: string): boolean {
   const dayNumber = toDayNumber(text);
   return Number.isInteger(dayNumber) && fromDayNumber(dayNumber) === text;
+}
+
+/** A sort comparator for chronological order. */
+export function compareDates(left: LocalDate, right: LocalDate): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -1,4 +1,4 @@
-import { createDayNumberParser, toDayNumber, type DateRange } from '../dates/localDate';
+import { indexByDayOffset, toDayNumber, type DateRange } from '../dates/localDate';
 import type { PhaseTimeline } from './phaseTimeline';
 import { areStepsDone, matchesPhase, matchesWeekday, SKIP_CHECK_ID } from './schedule';
 import type { CheckedDay, Habit, HabitSchedule } from './types';
@@ -25,6 +25,12 @@ function getUnfinishedState(
   return schedule.steps.some((step) => checkIds.includes(step.id)) ? 'partial' : 'missed';
 }
 
+/** The index is a day number modulo 7, which determines the weekday. */
+function listWeekdayMatches(schedule: HabitSchedule | undefined): boolean[] {
+  if (!schedule) return [];
+  return Array.from({ length: 7 }, (_value, remainder) => matchesWeekday(schedule, remainder));
+}
+
 /** Returns the state of each day in `range`, oldest first. */
 export function getHabitDays(
   { schedules }: Habit,
@@ -34,36 +40,31 @@ export function getHabitDays(
 ): HabitDay[] {
   const firstDayNumber = toDayNumber(range.startDate);
   const lastDayNumber = toDayNumber(range.endDate);
-  const checkIdsByOffset: string[][] = [];
-  const parseDayNumber = createDayNumberParser();
-  checkedDays.forEach(({ date, checkIds }) => {
-    checkIdsByOffset[parseDayNumber(date) - firstDayNumber] = checkIds;
-  });
-  const days: HabitDay[] = [];
+  const checkedDaysByOffset = indexByDayOffset(checkedDays, firstDayNumber);
+  const days = new Array<HabitDay>(Math.max(0, lastDayNumber - firstDayNumber + 1));
+  let dayNumber = firstDayNumber;
 
-  function appendDays(schedule: HabitSchedule | undefined, endDayNumber: number) {
-    // Day numbers that are equal modulo 7 have the same weekday.
-    const weekdayMatches = Array.from(
-      { length: 7 },
-      (_value, remainder) => schedule && matchesWeekday(schedule, remainder),
-    );
-    for (let dayNumber = firstDayNumber + days.length; dayNumber <= endDayNumber; dayNumber += 1) {
+  // Each pass covers the days before `schedules[index]` takes effect.
+  for (let index = 0; index <= schedules.length; index += 1) {
+    const schedule = schedules[index - 1];
+    const nextSchedule = schedules[index];
+    const endDayNumber = nextSchedule
+      ? Math.min(toDayNumber(nextSchedule.effectiveFrom) - 1, lastDayNumber)
+      : lastDayNumber;
+    const weekdayMatches = listWeekdayMatches(schedule);
+    for (; dayNumber <= endDayNumber; dayNumber += 1) {
+      const offset = dayNumber - firstDayNumber;
       let state: HabitDayState = 'unscheduled';
       if (schedule && weekdayMatches[dayNumber % 7]) {
-        const checkIds = checkIdsByOffset[dayNumber - firstDayNumber] ?? [];
+        const checkIds = checkedDaysByOffset[offset]?.checkIds ?? [];
         // A day can be checked only while it is scheduled, so it counts even if its phase changed.
         state = areStepsDone(schedule, checkIds)
           ? 'done'
           : getUnfinishedState(schedule, dayNumber, checkIds, timeline);
       }
-      days.push({ dayNumber, state });
+      days[offset] = { dayNumber, state };
     }
   }
-
-  schedules.forEach(({ effectiveFrom }, index) =>
-    appendDays(schedules[index - 1], Math.min(toDayNumber(effectiveFrom) - 1, lastDayNumber)),
-  );
-  appendDays(schedules.at(-1), lastDayNumber);
   return days;
 }
 

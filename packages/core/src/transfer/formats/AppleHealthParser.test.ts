@@ -64,3 +64,12 @@ it('ignores a symptom that is not present', () => {
 
   expect(result.dayEntries[0]?.symptoms).toEqual(['back_pain']);
 });
+
+it('ignores an appetite record that states no change', () => {
+  const result = parseRecords(
+    buildRecord('AppetiteChanges', 'AppetiteChangesNoChange', '2026-09-03'),
+    buildRecord('AppetiteChanges', 'AppetiteChangesIncreased', '2026-09-04'),
+  );
+
+  expect(result.dayEntries).toMatchObject([{ date: '2026-09-04' }]);
+});

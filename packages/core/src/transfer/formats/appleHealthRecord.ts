@@ -9,6 +9,8 @@ export const CATEGORY_PREFIX = 'HKCategoryTypeIdentifier';
 
 // iOS 18 renamed the values from MenstrualFlow to VaginalBleeding.
 const FLOW_VALUE_PREFIX = /^\s*HKCategoryValue(MenstrualFlow|VaginalBleeding)/i;
+// AppetiteChanges has NoChange where the other symptoms have NotPresent.
+const ABSENT_VALUE_SUFFIX = /(NotPresent|NoChange)$/;
 
 const IMPORTED_CATEGORIES = new Set([
   'MenstrualFlow',
@@ -87,7 +89,7 @@ export function addHealthRecord(history: HistoryBuilder, category: string, xml: 
     addFlowRecord(history, record);
   } else if (category === 'IntermenstrualBleeding') {
     history.addObservation(startDate, { flow: 'spotting' });
-  } else if (!value.endsWith('NotPresent')) {
+  } else if (!ABSENT_VALUE_SUFFIX.test(value)) {
     history.addObservation(startDate, { symptoms: [formatIdentifier(category)] });
   }
 }

@@ -7,6 +7,7 @@ import {
   type DayEntry,
 } from '../src';
 import { buildHistory } from './histories';
+import { buildEntry } from './imports';
 
 /** Returns complete cycles of `cycleLengths` from 2026-01-01, then a current cycle on day 10. */
 export function buildSummaries(cycleLengths: number[]): CycleSummary[] {
@@ -20,12 +21,5 @@ export function buildCycleDayEntries(
   cycleDay: number,
   fields: Partial<DayEntry>,
 ): DayEntry[] {
-  return cycles.map(({ startDate }) => ({
-    date: addDays(startDate, cycleDay - 1),
-    flow: null,
-    mood: null,
-    symptoms: [],
-    note: null,
-    ...fields,
-  }));
+  return cycles.map(({ startDate }) => buildEntry(addDays(startDate, cycleDay - 1), fields));
 }

@@ -1,4 +1,4 @@
-import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import { compareDates, countDaysBetween, type LocalDate } from '../dates/localDate';
 import { OPEN_PERIOD_DAYS } from './periods';
 import type { Cycle, Period } from './types';
 
@@ -18,7 +18,7 @@ function mergeEndDates(earlier: Period, later: Period): LocalDate | null {
 /** Sorts `cycles` oldest first and merges rows that describe the same period. */
 export function normalizeCycles(cycles: readonly Cycle[]): Cycle[] {
   const sortedCycles = [...cycles].sort((left, right) =>
-    left.startDate < right.startDate ? -1 : 1,
+    compareDates(left.startDate, right.startDate),
   );
   const normalizedCycles: Cycle[] = [];
   for (const cycle of sortedCycles) {

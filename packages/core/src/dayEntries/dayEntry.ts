@@ -41,6 +41,9 @@ export const MAX_CUSTOM_SYMPTOM_LENGTH = 40;
 
 const CUSTOM_SYMPTOM_PREFIX = 'custom:';
 
+/** The limit of a stored symptom, prefix included. */
+export const MAX_SYMPTOM_LENGTH = CUSTOM_SYMPTOM_PREFIX.length + MAX_CUSTOM_SYMPTOM_LENGTH;
+
 export type Flow = (typeof FLOWS)[number];
 export type Mood = (typeof MOODS)[number];
 export type SymptomCode = (typeof SYMPTOM_CODES)[number];

@@ -7,7 +7,6 @@ import {
   validateHabitText,
   type HabitDraft,
 } from './habitEdits';
-import { toggleHabitPhase } from './habitPhases';
 import { isHabitArchived } from './schedule';
 import type { Habit } from './types';
 
@@ -63,12 +62,4 @@ it('leaves archived habits out of the free limit', () => {
   expect(
     isFreeHabitLimitReached([buildHabit(), buildHabit(), buildHabit({ archived: true })]),
   ).toBe(false);
-});
-
-it('selects hidden fertile days with the follicular phase', () => {
-  expect(toggleHabitPhase(['pms'], 'follicular', true)).toEqual(['follicular', 'fertile', 'pms']);
-});
-
-it('deselects hidden fertile days with the follicular phase', () => {
-  expect(toggleHabitPhase(['fertile', 'pms'], 'follicular', true)).toEqual(['pms']);
 });

@@ -1,6 +1,7 @@
 import { addDays, getWeekday, toDayNumber, toInstant } from '../dates/localDate';
 import {
   getLatestSchedule,
+  isHabitArchived,
   isHabitDone,
   isHabitScheduled,
   SKIP_CHECK_ID,
@@ -83,7 +84,7 @@ export function planHabitReminders(
   timeline: PhaseTimeline,
 ): PlannedNotification[] {
   const plans = input.habits.flatMap((habit) =>
-    habit.reminderTime === null || getLatestSchedule(habit).archived
+    habit.reminderTime === null || isHabitArchived(habit)
       ? []
       : [{ habit, ...planTriggers(habit, habit.reminderTime, input, timeline) }],
   );

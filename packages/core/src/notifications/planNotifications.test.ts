@@ -1,33 +1,17 @@
+import { buildHabit } from '../../test/habits';
 import { BASE_HISTORY } from '../../test/histories';
 import { toInstant } from '../dates/localDate';
 import type { Habit, HabitSchedule } from '../habits';
 import { DEFAULT_PROFILE } from '../profile/profile';
 import { planNotifications, type NotificationInput } from './planNotifications';
 
-function buildHabit(schedule: Partial<HabitSchedule> = {}, id = 'habit-0'): Habit {
-  return {
-    id,
-    name: 'Read',
-    emoji: '📖',
-    color: '#6C63FF',
-    reminderTime: '19:00',
-    createdAt: '2026-11-01T10:00:00Z',
-    schedules: [
-      {
-        effectiveFrom: '2026-11-01',
-        weekdays: [0, 1, 2, 3, 4, 5, 6],
-        phases: [],
-        steps: [],
-        archived: false,
-        ...schedule,
-      },
-    ],
-  };
+function buildReminderHabit(schedule?: Partial<HabitSchedule>, id = 'habit-0'): Habit {
+  return { ...buildHabit(schedule), id, reminderTime: '19:00' };
 }
 
-function buildHabits(habitCount: number, schedule?: Partial<HabitSchedule>) {
+function buildReminderHabits(habitCount: number, schedule?: Partial<HabitSchedule>) {
   return Array.from({ length: habitCount }, (_value, index) =>
-    buildHabit(schedule, `habit-${index}`),
+    buildReminderHabit(schedule, `habit-${index}`),
   );
 }
 
@@ -47,22 +31,20 @@ function planTriggers(expectedKind: string, overrides: Partial<NotificationInput
 }
 
 it('uses one repeating trigger for each of 20 daily habits', () => {
-  expect(planTriggers('habit', { habits: buildHabits(20) })).toEqual(
+  expect(planTriggers('habit', { habits: buildReminderHabits(20) })).toEqual(
     Array(20).fill({ kind: 'daily', time: '19:00' }),
   );
 });
 
 it('uses a weekly trigger for each scheduled weekday', () => {
-  expect(planTriggers('habit', { habits: [buildHabit({ weekdays: [1, 3, 5] })] })).toMatchObject([
-    { weekday: 1 },
-    { weekday: 3 },
-    { weekday: 5 },
-  ]);
+  expect(
+    planTriggers('habit', { habits: [buildReminderHabit({ weekdays: [1, 3, 5] })] }),
+  ).toMatchObject([{ weekday: 1 }, { weekday: 3 }, { weekday: 5 }]);
 });
 
 it('omits today and keeps next week for a finished habit', () => {
   const triggers = planTriggers('habit', {
-    habits: [buildHabit({ weekdays: [1, 3, 5] })],
+    habits: [buildReminderHabit({ weekdays: [1, 3, 5] })],
     todayCheckIds: { 'habit-0': ['habit'] },
   });
 
@@ -74,7 +56,7 @@ it('omits today and keeps next week for a finished habit', () => {
 });
 
 it('keeps the repeating trigger of a finished habit at the limit', () => {
-  const habits = buildHabits(20, { weekdays: [1, 3, 5] });
+  const habits = buildReminderHabits(20, { weekdays: [1, 3, 5] });
 
   expect(planTriggers('habit', { habits, todayCheckIds: { 'habit-0': ['habit'] } })).toEqual(
     planTriggers('habit', { habits }),
@@ -83,7 +65,7 @@ it('keeps the repeating trigger of a finished habit at the limit', () => {
 
 it('keeps the 60 soonest reminders above the limit', () => {
   const triggers = planTriggers('habit', {
-    habits: buildHabits(20, { weekdays: [0, 1, 2, 3, 4, 5] }),
+    habits: buildReminderHabits(20, { weekdays: [0, 1, 2, 3, 4, 5] }),
   });
 
   expect(triggers).toMatchObject(
@@ -92,21 +74,21 @@ it('keeps the 60 soonest reminders above the limit', () => {
 });
 
 it('keeps the late notice above the reminder limit', () => {
-  expect(planTriggers('late', { habits: buildHabits(70) })).toEqual([
+  expect(planTriggers('late', { habits: buildReminderHabits(70) })).toEqual([
     { kind: 'date', date: '2026-12-04', time: '09:00' },
   ]);
 });
 
 it('plans a phase habit on the predicted dates of its phase', () => {
   const triggers = planTriggers('habit', {
-    habits: [buildHabit({ phases: ['menstruation'], weekdays: [4] })],
+    habits: [buildReminderHabit({ phases: ['menstruation'], weekdays: [4] })],
   });
 
   expect(triggers).toMatchObject([{ date: '2026-12-03' }, { date: '2026-12-31' }]);
 });
 
 it('plans nothing for an archived habit', () => {
-  expect(planTriggers('habit', { habits: [buildHabit({ archived: true })] })).toEqual([]);
+  expect(planTriggers('habit', { habits: [buildReminderHabit({ archived: true })] })).toEqual([]);
 });
 
 it('plans the period reminder the chosen number of days before the start', () => {

@@ -5,6 +5,7 @@ import {
   parseValidText,
   POPULATED_ACCOUNT,
 } from '../../test/imports';
+import { SYMPTOM_CODES } from '../dayEntries/dayEntry';
 import { formatCycleCsv, formatHabitCsv } from './exportCsv';
 
 describe.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line', "'=1+1"])(
@@ -39,6 +40,14 @@ it('preserves day entries in a round trip', () => {
   const result = parseValidText(formatCycleCsv(POPULATED_ACCOUNT));
 
   expect(result.dayEntries).toEqual(POPULATED_ACCOUNT.dayEntries);
+});
+
+it('preserves every symptom code in a round trip', () => {
+  const dayEntries = [buildEntry('2026-11-01', { symptoms: [...SYMPTOM_CODES] })];
+
+  const result = parseValidText(formatCycleCsv({ ...EMPTY_ACCOUNT, dayEntries }));
+
+  expect(result.dayEntries).toEqual(dayEntries);
 });
 
 it('names the habit and the step of each check', () => {

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { getLoggedPeriodLength, normalizeCycles, type Cycle } from '../cycles';
-import { addDays, type LocalDate } from '../dates/localDate';
+import { addDays, compareDates, type LocalDate } from '../dates/localDate';
 import { getCustomSymptomLabel, isSymptomCode } from '../dayEntries/dayEntry';
 import { SKIP_CHECK_ID } from '../habits';
 import { FORMULA_PATTERN } from './csv/formulas';
@@ -14,7 +14,8 @@ function formatCsv(headings: string[], rows: (string | null | undefined)[][]): s
   );
 }
 
-function formatSymptom(symptom: string): string {
+/** Writes the code rather than the translated label, so that the importer recognizes it. */
+function toSymptomTerm(symptom: string): string {
   return isSymptomCode(symptom) ? symptom.replaceAll('_', ' ') : getCustomSymptomLabel(symptom);
 }
 
@@ -36,7 +37,7 @@ export function formatCycleCsv({ cycles, dayEntries }: AccountRecords): string {
   const dates = [...new Set([...periodMarks.keys(), ...entriesByDate.keys()])].sort();
   const rows = dates.map((date) => {
     const entry = entriesByDate.get(date);
-    const symptoms = entry?.symptoms.map(formatSymptom).join(', ');
+    const symptoms = entry?.symptoms.map(toSymptomTerm).join(', ');
     return [date, periodMarks.get(date), entry?.flow, entry?.mood, symptoms, entry?.note];
   });
   return formatCsv(['Date', 'Period', 'Flow', 'Mood', 'Symptoms', 'Note'], rows);
@@ -49,7 +50,7 @@ export function formatHabitCsv({ habits, habitChecks }: AccountRecords): string 
   const stepTitles = new Map(steps.map(({ id, title }) => [id, title]));
   const rows = habitChecks
     .filter(({ done, habitId }) => done && habitNames.has(habitId))
-    .sort((left, right) => (left.date < right.date ? -1 : 1))
+    .sort((left, right) => compareDates(left.date, right.date))
     .map(({ date, habitId, stepId }) => [
       date,
       habitNames.get(habitId),

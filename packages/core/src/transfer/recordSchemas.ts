@@ -2,7 +2,13 @@
 import { z } from 'zod';
 
 import { MAX_TYPICAL_CYCLE_LENGTH, MIN_CYCLE_LENGTH } from '../cycles';
-import { FLOWS, MAX_NOTE_LENGTH, MAX_SYMPTOM_COUNT, MOODS } from '../dayEntries/dayEntry';
+import {
+  FLOWS,
+  MAX_NOTE_LENGTH,
+  MAX_SYMPTOM_COUNT,
+  MAX_SYMPTOM_LENGTH,
+  MOODS,
+} from '../dayEntries/dayEntry';
 import {
   ACHIEVEMENT_CODES,
   HABIT_CHECK_ID,
@@ -54,7 +60,7 @@ export const dayEntrySchema = z.object({
   date: dateSchema,
   flow: z.enum(FLOWS).nullable(),
   mood: z.enum(MOODS).nullable(),
-  symptoms: z.array(createTextSchema(47).min(1)).max(MAX_SYMPTOM_COUNT),
+  symptoms: z.array(createTextSchema(MAX_SYMPTOM_LENGTH).min(1)).max(MAX_SYMPTOM_COUNT),
   note: createTextSchema(MAX_NOTE_LENGTH).nullable(),
 });
 

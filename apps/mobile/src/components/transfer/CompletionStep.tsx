@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordChange } from '../../database/RecordEditor';
-import { useUndoImport } from '../../hooks/transfer/useSaveImport';
+import { useUndoImport } from '../../hooks/transfer/useUndoImport';
 import { Button, StateView } from '../common';
 import { ImportLayout } from './ImportLayout';
 

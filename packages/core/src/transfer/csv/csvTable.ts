@@ -20,7 +20,7 @@ export interface CsvTable {
 }
 
 /**
- * Rewrites two forms that RFC 4180 forbids and that would shift or swallow cells: a space before
+ * Rewrites two forms that RFC 4180 forbids and that would shift or merge cells: a space before
  * an opening quote, as typed by hand, and quotes in an unquoted field, as written by drip.
  */
 function normalizeQuotes(text: string, delimiter: string): string {

@@ -5,7 +5,7 @@ import {
   type Cycle,
   type Period,
 } from '../../cycles';
-import type { LocalDate } from '../../dates/localDate';
+import { compareDates, type LocalDate } from '../../dates/localDate';
 import { isDayEntryEmpty } from '../../dayEntries/dayEntry';
 import { rejectImport } from '../rejectImport';
 import type { ImportSource, ParsedImport, RejectedImport, SkippedRow } from '../types';
@@ -46,7 +46,7 @@ export class HistoryBuilder {
 
   buildResult(): ParsedImport | RejectedImport {
     const { source, skippedRows, today } = this;
-    const days = [...this.days.values()].sort((left, right) => (left.date < right.date ? -1 : 1));
+    const days = [...this.days.values()].sort((left, right) => compareDates(left.date, right.date));
     const cycles = this.buildCycles(days.filter(({ date }) => date <= today));
     const dayEntries = days.flatMap((day) => this.buildEntry(day) ?? []);
     if (cycles.length + dayEntries.length + skippedRows.length === 0) {
@@ -62,7 +62,7 @@ export class HistoryBuilder {
     );
     const isEmpty = isDayEntryEmpty(entry);
     if (date <= this.today) return isEmpty ? null : entry;
-    // A spreadsheet template lists future dates without data, which are not worth reporting.
+    // A spreadsheet template lists future dates without data, which are not reported.
     if (!isEmpty || observations.some(({ isPeriodDay }) => isPeriodDay)) {
       this.skippedRows.push({ reason: 'future_date', date });
     }
@@ -72,7 +72,7 @@ export class HistoryBuilder {
   private buildCycles(days: readonly ObservedDay[]): Cycle[] {
     const periods =
       this.explicitPeriods.length > 0 ? this.explicitPeriods : groupPeriodDays(days, this.today);
-    periods.sort((left, right) => Date.parse(left.startDate) - Date.parse(right.startDate));
+    periods.sort((left, right) => compareDates(left.startDate, right.startDate));
 
     const cycles: Cycle[] = [];
     for (const period of periods) {
@@ -85,7 +85,7 @@ export class HistoryBuilder {
     }
     for (const { date, observations } of days) {
       if (!observations.some(({ excludesCycle }) => excludesCycle)) continue;
-      const cycle = cycles.filter(({ startDate }) => startDate <= date).at(-1);
+      const cycle = cycles.findLast(({ startDate }) => startDate <= date);
       if (cycle) cycle.excluded = true;
     }
     return cycles;

@@ -22,7 +22,5 @@ func TestSeedingCircleTwiceCreatesEachThreadOnce(t *testing.T) {
 	require.NoError(t, seeder.seedCircle(t.Context()))
 	require.NoError(t, seeder.seedCircle(t.Context()))
 
-	var threadCount int
-	require.NoError(t, server.Pool.QueryRow(t.Context(), "SELECT count(*) FROM posts WHERE parent_id IS NULL").Scan(&threadCount))
-	require.Equal(t, len(sampleThreads), threadCount)
+	require.Equal(t, len(sampleThreads), server.CountRows("posts WHERE parent_id IS NULL"))
 }

@@ -54,10 +54,9 @@ func TestFailedDeletionChangesNothing(t *testing.T) {
 	fixture := newAppleFixture(t)
 	user := fixture.signInWithApple(nil)
 	pushNote(user, "2026-11-01", "note").RequireStatus(http.StatusOK)
-	_, err := fixture.Pool.Exec(t.Context(), `
+	fixture.ExecuteSQL(`
 		CREATE TABLE restricting_references (user_id uuid REFERENCES users);
 		INSERT INTO restricting_references SELECT id FROM users`)
-	require.NoError(t, err)
 	expectedRows := dumpTables(t, fixture.Server)
 
 	user.Delete("/account").RequireStatus(http.StatusInternalServerError)

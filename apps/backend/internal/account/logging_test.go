@@ -77,8 +77,7 @@ func TestLogOmitsTheRowOfAConstraintViolation(t *testing.T) {
 	t.Parallel()
 	audit := newLogAudit(t)
 	user := apitest.NewServer(t, audit.installLogger).CreateUser()
-	_, err := user.Server.Pool.Exec(t.Context(), "ALTER TABLE sync_records ADD CHECK (false)")
-	require.NoError(t, err)
+	user.Server.ExecuteSQL("ALTER TABLE sync_records ADD CHECK (false)")
 
 	pushNote(user, "2026-11-01", logMarker).RequireStatus(http.StatusInternalServerError)
 

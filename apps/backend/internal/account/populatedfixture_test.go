@@ -74,8 +74,7 @@ func (f *populatedFixture) populateCircle() {
 	for _, member := range []*apitest.Client{f.user, f.otherUser} {
 		member.Post("/circle/membership", nil).RequireStatus(http.StatusNoContent)
 	}
-	_, err := f.Pool.Exec(f.t.Context(), "UPDATE users SET is_moderator = true WHERE id = $1", f.user.UserID)
-	require.NoError(f.t, err)
+	f.user.GrantModeratorRole()
 	ownPostID, otherPostID := createPost(f.user, nil, userMarker), createPost(f.otherUser, nil, "post")
 	createPost(f.otherUser, &ownPostID, "reply")
 	createPost(f.user, &otherPostID, userMarker)

@@ -60,8 +60,12 @@ func (s *Server) CreatePremiumUser() *Client {
 
 // SetPremiumUntil overwrites the user's premium expiry.
 func (c *Client) SetPremiumUntil(premiumUntil time.Time) {
-	_, err := c.Server.Pool.Exec(c.Server.t.Context(), "UPDATE users SET premium_until = $2 WHERE id = $1", c.UserID, premiumUntil)
-	require.NoError(c.Server.t, err)
+	c.Server.ExecuteSQL("UPDATE users SET premium_until = $2 WHERE id = $1", c.UserID, premiumUntil)
+}
+
+// GrantModeratorRole makes the user a moderator.
+func (c *Client) GrantModeratorRole() {
+	c.Server.ExecuteSQL("UPDATE users SET is_moderator = true WHERE id = $1", c.UserID)
 }
 
 // Get sends a GET request.

@@ -137,7 +137,7 @@ func TestTokenAndEventsAreStoredEncrypted(t *testing.T) {
 	f.getOverview()
 	refreshToken := f.google.ListRequests(fakegoogle.TokenPath)[1].Get("refresh_token")
 
-	encryptedRowCount := f.queryCount(`SELECT count(*) FROM calendar_links
+	encryptedRowCount := f.server.CountRows(`calendar_links
 		WHERE position($1 IN encrypted_refresh_token) = 0 AND position('Yoga' IN encrypted_agenda) = 0`, []byte(refreshToken))
 
 	require.Equal(t, 1, encryptedRowCount)

@@ -82,12 +82,5 @@ func (f *fixture) getOverview() oapi.CalendarOverview {
 }
 
 func (f *fixture) deleteUser() {
-	_, err := f.server.Pool.Exec(f.t.Context(), "DELETE FROM users")
-	require.NoError(f.t, err)
-}
-
-func (f *fixture) queryCount(statement string, arguments ...any) int {
-	var rowCount int
-	require.NoError(f.t, f.server.Pool.QueryRow(f.t.Context(), statement, arguments...).Scan(&rowCount))
-	return rowCount
+	f.user.Delete("/account").RequireStatus(http.StatusNoContent)
 }

@@ -86,7 +86,7 @@ func TestJobErasesEventsBeforeTheyAre24HoursOld(t *testing.T) {
 	f.server.AdvanceTime(24*time.Hour - 10*time.Minute)
 	require.NoError(t, f.server.RunJob("delete_expired_calendar_data"))
 
-	require.Zero(t, f.queryCount("SELECT count(encrypted_agenda) FROM calendar_links"))
+	require.Zero(t, f.server.CountRows("calendar_links WHERE encrypted_agenda IS NOT NULL"))
 }
 
 func TestRetryDelayDoublesAfterEachFailure(t *testing.T) {
@@ -130,7 +130,7 @@ func TestInvalidGrantErasesTokenAndEvents(t *testing.T) {
 	f.server.AdvanceTime(time.Hour)
 	f.getOverview()
 
-	require.Zero(t, f.queryCount("SELECT count(encrypted_refresh_token) + count(encrypted_agenda) FROM calendar_links"))
+	require.Zero(t, f.server.CountRows("calendar_links WHERE encrypted_refresh_token IS NOT NULL OR encrypted_agenda IS NOT NULL"))
 }
 
 func TestWithdrawnScopeDisconnects(t *testing.T) {

@@ -10,10 +10,7 @@ import (
 	"tidelle/backend/internal/httpapi/oapi"
 )
 
-const (
-	revocationJob        = "revoke_google_grants"
-	revocationCountQuery = "SELECT count(*) FROM calendar_revocations"
-)
+const revocationJob = "revoke_google_grants"
 
 func TestDisconnectRevokesTheGrant(t *testing.T) {
 	t.Parallel()
@@ -63,7 +60,7 @@ func TestRevocationIsDroppedAfterAWeekOfFailures(t *testing.T) {
 		f.server.AdvanceTime(time.Hour)
 	}
 
-	require.Zero(t, f.queryCount(revocationCountQuery))
+	require.Zero(t, f.server.CountRows("calendar_revocations"))
 }
 
 func TestReconnectCancelsAQueuedRevocation(t *testing.T) {
@@ -104,10 +101,10 @@ func TestQueuedRevocationHasNoUserID(t *testing.T) {
 
 	f.deleteUser()
 
-	require.Equal(t, 1, f.queryCount(revocationCountQuery+" WHERE strpos(calendar_revocations::text, $1) = 0", f.user.UserID.String()))
+	require.Equal(t, 1, f.server.CountRows("calendar_revocations WHERE strpos(calendar_revocations::text, $1) = 0", f.user.UserID.String()))
 }
 
-func TestRevocationOfAnInvalidTokenLeavesTheQueue(t *testing.T) {
+func TestRevocationOfAnInvalidTokenIsRemovedFromTheQueue(t *testing.T) {
 	t.Parallel()
 	f := newConnectedFixture(t)
 	f.google.RevokeGrants()
@@ -115,5 +112,5 @@ func TestRevocationOfAnInvalidTokenLeavesTheQueue(t *testing.T) {
 	f.deleteUser()
 	require.NoError(t, f.server.RunJob(revocationJob))
 
-	require.Zero(t, f.queryCount(revocationCountQuery))
+	require.Zero(t, f.server.CountRows("calendar_revocations"))
 }

@@ -11,15 +11,22 @@ import (
 	"tidelle/backend/internal/httpapi/oapi"
 )
 
-func TestVentingForcesAnonymityOnPostsAndReplies(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
+func createVentingPost(author *apitest.Client) oapi.Post {
 	newPost := buildPost("post")
 	newPost.Group = oapi.GroupSlugVenting
+	return submitPost(author, newPost)
+}
 
-	post := submitPost(createAuthor(server), newPost)
+func TestVentingForcesAnonymityOnPosts(t *testing.T) {
+	t.Parallel()
+	require.Nil(t, createVentingPost(createAuthor(apitest.NewServer(t))).AuthorName)
+}
 
-	require.Nil(t, post.AuthorName)
+func TestVentingForcesAnonymityOnReplies(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	post := createVentingPost(createAuthor(server))
+
 	require.Nil(t, createReply(createAuthor(server), post, "reply").AuthorName)
 }
 
@@ -42,7 +49,7 @@ func TestNoResponseOrEventIdentifiesAnonymousAuthor(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	startJobs(t, server)
-	author, reader, moderator := createAuthor(server), createReader(server), createModerator(t, server)
+	author, reader, moderator := createAuthor(server), createReader(server), createModerator(server)
 	socket := openFeedSocket(t, reader)
 	var outputs []string
 	recordResponse := func(response apitest.Response) {

@@ -47,7 +47,7 @@ func TestBlockDoesNotAffectOtherReaders(t *testing.T) {
 	require.Equal(t, []string{"post"}, listBodies(createReader(server), feedPath))
 }
 
-func TestBlockedReplyIsNeitherListedNorCounted(t *testing.T) {
+func TestBlockedReplyIsNotListed(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	author := createAuthor(server)
@@ -56,6 +56,16 @@ func TestBlockedReplyIsNeitherListedNorCounted(t *testing.T) {
 	blockAuthor(author, createReply(createAuthor(server), post, "reply"))
 
 	require.Empty(t, listBodies(author, getPostPath(post)+"/replies"))
+}
+
+func TestBlockedReplyIsNotCounted(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	author := createAuthor(server)
+	post := createPost(author, "post")
+
+	blockAuthor(author, createReply(createAuthor(server), post, "reply"))
+
 	require.Zero(t, getPage(author, feedPath).Posts[0].ReplyCount)
 }
 

@@ -63,10 +63,10 @@ func TestEveryRemovalPublishesHiddenEvent(t *testing.T) {
 		"post deletion": deletePost,
 		"third report":  func(_ *apitest.Client, post oapi.Post) { addReports(server, post, 3) },
 		"moderator action": func(_ *apitest.Client, post oapi.Post) {
-			moderatePost(createModerator(t, server), post, oapi.ModerationActionHide)
+			moderatePost(createModerator(server), post, oapi.ModerationActionHide)
 		},
 		"user deletion": func(author *apitest.Client, _ oapi.Post) {
-			executeSQL(t, server, "DELETE FROM users WHERE id = $1", author.UserID)
+			author.Delete("/account").RequireStatus(http.StatusNoContent)
 		},
 	}
 
@@ -144,7 +144,7 @@ func TestEventsResumeAfterListenerConnectionFails(t *testing.T) {
 	author := createAuthor(server)
 	socket := openFeedSocket(t, author)
 
-	executeSQL(t, server, `
+	server.ExecuteSQL(`
 		SELECT pg_terminate_backend(pid) FROM pg_stat_activity
 		WHERE datname = current_database() AND query = 'LISTEN post_events'`)
 	require.Equal(t, websocket.CloseTryAgainLater, readCloseError(t, socket).Code)

@@ -12,8 +12,8 @@ import (
 )
 
 // insertPosts stores posts with the bodies "1" to postCount, bypassing the hourly limit.
-func insertPosts(t *testing.T, author *apitest.Client, parentID *uuid.UUID, postCount int) {
-	executeSQL(t, author.Server, `
+func insertPosts(author *apitest.Client, parentID *uuid.UUID, postCount int) {
+	author.Server.ExecuteSQL(`
 		INSERT INTO posts (group_slug, parent_id, author_id, is_anonymous, body, created_at)
 		SELECT 'pms_sos', $1, $2, false, post_number::text, now() FROM generate_series(1, $3) AS post_number`,
 		parentID, author.UserID, postCount)
@@ -56,7 +56,7 @@ func TestUnknownGroupIsNotFound(t *testing.T) {
 func TestNewPostDoesNotShiftNextPage(t *testing.T) {
 	t.Parallel()
 	author := createAuthor(apitest.NewServer(t))
-	insertPosts(t, author, nil, 22)
+	insertPosts(author, nil, 22)
 	cursor := *getPage(author, feedPath).NextCursor
 
 	createPost(author, "new")
@@ -67,7 +67,7 @@ func TestNewPostDoesNotShiftNextPage(t *testing.T) {
 func TestFullLastPageHasNoCursor(t *testing.T) {
 	t.Parallel()
 	author := createAuthor(apitest.NewServer(t))
-	insertPosts(t, author, nil, 20)
+	insertPosts(author, nil, 20)
 
 	require.Nil(t, getPage(author, feedPath).NextCursor)
 }
@@ -76,7 +76,7 @@ func TestRepliesArePagedOldestFirst(t *testing.T) {
 	t.Parallel()
 	author := createAuthor(apitest.NewServer(t))
 	post := createPost(author, "post")
-	insertPosts(t, author, &post.ID, 102)
+	insertPosts(author, &post.ID, 102)
 	repliesPath := getPostPath(post) + "/replies"
 
 	cursor := *getPage(author, repliesPath).NextCursor
@@ -84,15 +84,20 @@ func TestRepliesArePagedOldestFirst(t *testing.T) {
 	require.Equal(t, []string{"101", "102"}, listBodies(author, fmt.Sprintf("%s?cursor=%d", repliesPath, cursor)))
 }
 
-func TestFeedCountsRepliesWithoutListingThem(t *testing.T) {
+func TestFeedOmitsReplies(t *testing.T) {
 	t.Parallel()
 	author := createAuthor(apitest.NewServer(t))
 	createReply(author, createPost(author, "post"), "reply")
 
-	posts := getPage(author, feedPath).Posts
+	require.Equal(t, []string{"post"}, listBodies(author, feedPath))
+}
 
-	require.Len(t, posts, 1)
-	require.Equal(t, 1, posts[0].ReplyCount)
+func TestFeedCountsReplies(t *testing.T) {
+	t.Parallel()
+	author := createAuthor(apitest.NewServer(t))
+	createReply(author, createPost(author, "post"), "reply")
+
+	require.Equal(t, 1, getPage(author, feedPath).Posts[0].ReplyCount)
 }
 
 func TestIsMineDependsOnReader(t *testing.T) {

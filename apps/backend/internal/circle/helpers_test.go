@@ -39,23 +39,10 @@ func createAuthor(server *apitest.Server) *apitest.Client {
 	return author
 }
 
-func createModerator(t testing.TB, server *apitest.Server) *apitest.Client {
+func createModerator(server *apitest.Server) *apitest.Client {
 	moderator := createReader(server)
-	executeSQL(t, server, "UPDATE users SET is_moderator = true WHERE id = $1", moderator.UserID)
+	moderator.GrantModeratorRole()
 	return moderator
-}
-
-func executeSQL(t testing.TB, server *apitest.Server, statement string, arguments ...any) {
-	t.Helper()
-	_, err := server.Pool.Exec(t.Context(), statement, arguments...)
-	require.NoError(t, err)
-}
-
-func countRows(t testing.TB, server *apitest.Server, fromClause string, arguments ...any) int {
-	t.Helper()
-	var rowCount int
-	require.NoError(t, server.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+fromClause, arguments...).Scan(&rowCount))
-	return rowCount
 }
 
 func buildPost(body string) oapi.NewPost {

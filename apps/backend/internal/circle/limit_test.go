@@ -79,7 +79,7 @@ func TestJobDeletesOnlyExpiredSubmissions(t *testing.T) {
 
 	require.NoError(t, server.RunJob("delete_expired_post_submissions"))
 
-	require.Equal(t, 1, countRows(t, server, "post_submissions"))
+	require.Equal(t, 1, server.CountRows("post_submissions"))
 }
 
 func TestReportsAreRateLimited(t *testing.T) {

@@ -23,18 +23,18 @@ func createModerationFixture(t *testing.T, reportCount int) moderationFixture {
 	author := createAuthor(server)
 	post := createPost(author, "reported")
 	addReports(server, post, reportCount)
-	return moderationFixture{server: server, author: author, moderator: createModerator(t, server), post: post}
+	return moderationFixture{server: server, author: author, moderator: createModerator(server), post: post}
 }
 
 func (f moderationFixture) applyAction(action oapi.ModerationAction) {
 	moderatePost(f.moderator, f.post, action).RequireStatus(http.StatusNoContent)
 }
 
-func TestRoleIsCheckedOnEveryCall(t *testing.T) {
+func TestModeratorRoleIsCheckedOnEveryCall(t *testing.T) {
 	t.Parallel()
 	fixture := createModerationFixture(t, 1)
 
-	executeSQL(t, fixture.server, "UPDATE users SET is_moderator = false")
+	fixture.server.ExecuteSQL("UPDATE users SET is_moderator = false")
 
 	fixture.moderator.Get("/moderation/posts").RequireError(http.StatusForbidden, "moderator_required")
 	moderatePost(fixture.moderator, fixture.post, oapi.ModerationActionHide).RequireError(http.StatusForbidden, "moderator_required")
@@ -142,5 +142,5 @@ func TestModerationActionIsLogged(t *testing.T) {
 	fixture.applyAction(oapi.ModerationActionHide)
 
 	fromClause := "moderation_actions WHERE moderator_id = $1 AND post_id = $2 AND action = 'hide'"
-	require.Equal(t, 1, countRows(t, fixture.server, fromClause, fixture.moderator.UserID, fixture.post.ID))
+	require.Equal(t, 1, fixture.server.CountRows(fromClause, fixture.moderator.UserID, fixture.post.ID))
 }

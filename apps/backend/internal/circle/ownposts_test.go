@@ -41,7 +41,7 @@ func TestDeletingPostWithoutRepliesRemovesRow(t *testing.T) {
 
 	deletePost(author, createPost(author, "post"))
 
-	require.Zero(t, countRows(t, server, "posts"))
+	require.Zero(t, server.CountRows("posts"))
 }
 
 func TestDeletingPostWithRepliesLeavesPlaceholder(t *testing.T) {
@@ -77,7 +77,7 @@ func TestDeletingLastReplyRemovesPlaceholder(t *testing.T) {
 
 	deletePost(author, reply)
 
-	require.Zero(t, countRows(t, server, "posts"))
+	require.Zero(t, server.CountRows("posts"))
 }
 
 func TestDeletingHiddenPostKeepsThreadHidden(t *testing.T) {
@@ -119,8 +119,8 @@ func TestDeletingUserLeavesPlaceholderOnlyWhereOthersReplied(t *testing.T) {
 	post := createPost(author, "post with other reply")
 	createReply(otherAuthor, post, "other reply")
 
-	executeSQL(t, server, "DELETE FROM users WHERE id = $1", author.UserID)
+	author.Delete("/account").RequireStatus(http.StatusNoContent)
 
 	require.Equal(t, []oapi.Post{buildPlaceholder(post)}, getPage(otherAuthor, feedPath).Posts)
-	require.Equal(t, 2, countRows(t, server, "posts"))
+	require.Equal(t, 2, server.CountRows("posts"))
 }

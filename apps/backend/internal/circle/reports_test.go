@@ -67,7 +67,7 @@ func TestRepeatedReportsByOneUserCountOnce(t *testing.T) {
 	expectedPost := oapi.ReportedPost{
 		ID: post.ID, Group: defaultGroup, Body: "post", Reasons: []oapi.ReportReason{oapi.ReportReasonSpam}, CreatedAt: post.CreatedAt,
 	}
-	require.Equal(t, []oapi.ReportedPost{expectedPost}, listQueue(createModerator(t, server)))
+	require.Equal(t, []oapi.ReportedPost{expectedPost}, listQueue(createModerator(server)))
 }
 
 func TestReportingOwnPostIsRejected(t *testing.T) {

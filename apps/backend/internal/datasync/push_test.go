@@ -77,16 +77,26 @@ func TestMutationIDOrdersEqualTimestamps(t *testing.T) {
 	require.Equal(t, "highest", pullOnlyNote(t, user))
 }
 
-func TestReplayIsAppliedWithoutANewRevision(t *testing.T) {
+func TestReplayIsReportedAsApplied(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).CreateUser()
+	record := buildEntry(entryDate, 1, "note")
+	pushRecords(user, record)
+
+	results := pushRecords(user, record)
+
+	require.Equal(t, oapi.PushResultStatusApplied, results[0].Status)
+}
+
+func TestReplayCreatesNoRevision(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).CreateUser()
 	record := buildEntry(entryDate, 1, "note")
 	pushRecords(user, record)
 	cursor := pullPage(user, "").Cursor
 
-	results := pushRecords(user, record)
+	pushRecords(user, record)
 
-	require.Equal(t, oapi.PushResultStatusApplied, results[0].Status)
 	require.Empty(t, pullPage(user, cursor).Records)
 }
 

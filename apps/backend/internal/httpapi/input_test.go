@@ -92,17 +92,12 @@ func runForEachOperation(t *testing.T, requiresBody bool, runTest func(*testing.
 			}
 			t.Run(operation.OperationID, func(t *testing.T) {
 				user := apitest.NewServerOnDatabase(t, databaseURL).CreatePremiumUser()
-				grantAllPermissions(t, user)
+				user.GrantModeratorRole()
+				user.Post("/circle/membership", nil).RequireStatus(http.StatusNoContent)
 				runTest(t, operationFixture{operation, method, pathTemplate, slices.Concat(pathItem.Parameters, operation.Parameters), user})
 			})
 		}
 	}
-}
-
-func grantAllPermissions(t testing.TB, user *apitest.Client) {
-	_, err := user.Server.Pool.Exec(t.Context(), "UPDATE users SET is_moderator = true WHERE id = $1", user.UserID)
-	require.NoError(t, err)
-	user.Post("/circle/membership", nil).RequireStatus(http.StatusNoContent)
 }
 
 func TestEveryOperationRejectsMalformedJSON(t *testing.T) {

@@ -82,9 +82,3 @@ func pushTombstone(t *testing.T, user *apitest.Client, entity string) {
 	response := apitest.Decode[json.RawMessage](user.Post("/sync/push", map[string]any{"records": []any{record}}))
 	require.JSONEq(t, `{"results":[{"status":"applied"}]}`, string(response))
 }
-
-func countRows(t *testing.T, server *apitest.Server, tableName string) int {
-	var rowCount int
-	require.NoError(t, server.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+tableName).Scan(&rowCount))
-	return rowCount
-}

@@ -75,5 +75,5 @@ func TestLinksAndSnapshotAreDeleted30DaysAfterPremiumEnds(t *testing.T) {
 	require.NoError(t, user.Server.RunJob("revoke_paused_shares"))
 
 	require.Empty(t, listShares(user).Shares)
-	require.Zero(t, countRows(t, user.Server, "share_snapshots"))
+	require.Zero(t, user.Server.CountRows("share_snapshots"))
 }

@@ -27,11 +27,7 @@ func TestTokenIsStoredAsAHash(t *testing.T) {
 	t.Parallel()
 	user, link := createUserWithShare(t)
 
-	var isHashed bool
-	row := user.Server.Pool.QueryRow(t.Context(), "SELECT token_hash = sha256($1) FROM shares", []byte(getToken(link)))
-
-	require.NoError(t, row.Scan(&isHashed))
-	require.True(t, isHashed)
+	require.Equal(t, 1, user.Server.CountRows("shares WHERE token_hash = sha256($1)", []byte(getToken(link))))
 }
 
 func TestTokenIsNotLogged(t *testing.T) {
@@ -128,9 +124,8 @@ func TestAccountDeletionRemovesSharesAndSnapshot(t *testing.T) {
 	t.Parallel()
 	user, _ := createUserWithShare(t)
 
-	_, err := user.Server.Pool.Exec(t.Context(), "DELETE FROM users")
+	user.Delete("/account").RequireStatus(http.StatusNoContent)
 
-	require.NoError(t, err)
-	require.Zero(t, countRows(t, user.Server, "shares"))
-	require.Zero(t, countRows(t, user.Server, "share_snapshots"))
+	require.Zero(t, user.Server.CountRows("shares"))
+	require.Zero(t, user.Server.CountRows("share_snapshots"))
 }

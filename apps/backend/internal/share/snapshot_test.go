@@ -16,7 +16,7 @@ func TestSnapshotIsNotStoredWithoutAShare(t *testing.T) {
 
 	putSnapshot(user, buildSnapshot(user)).RequireStatus(http.StatusNoContent)
 
-	require.Zero(t, countRows(t, user.Server, "share_snapshots"))
+	require.Zero(t, user.Server.CountRows("share_snapshots"))
 }
 
 func TestSnapshotIsDeletedWithTheLastShare(t *testing.T) {
@@ -25,7 +25,7 @@ func TestSnapshotIsDeletedWithTheLastShare(t *testing.T) {
 
 	revokeShare(user, link)
 
-	require.Zero(t, countRows(t, user.Server, "share_snapshots"))
+	require.Zero(t, user.Server.CountRows("share_snapshots"))
 }
 
 func TestSnapshotWithTheLatestCursorWins(t *testing.T) {

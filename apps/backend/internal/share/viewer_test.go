@@ -12,14 +12,18 @@ func getNovemberNoon(day int) time.Time {
 	return time.Date(2026, time.November, day, 12, 0, 0, 0, time.UTC)
 }
 
-func TestPageShowsNextPeriodAndFertileWindow(t *testing.T) {
+func TestPageShowsTheNextPeriod(t *testing.T) {
 	t.Parallel()
 	user, link := createUserWithShare(t)
 
-	body := readPageBody(user.Server, link)
+	require.Contains(t, readPageBody(user.Server, link), "Around 1 December")
+}
 
-	require.Contains(t, body, "Around 1 December")
-	require.Contains(t, body, "11 Nov – 17 Nov")
+func TestPageShowsTheFertileWindow(t *testing.T) {
+	t.Parallel()
+	user, link := createUserWithShare(t)
+
+	require.Contains(t, readPageBody(user.Server, link), "11 Nov – 17 Nov")
 }
 
 func TestPhaseAdvancesWithoutANewSnapshot(t *testing.T) {

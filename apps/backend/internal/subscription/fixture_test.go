@@ -18,7 +18,7 @@ import (
 const (
 	storeAccountID  = "store-account"
 	refreshInterval = 6 * time.Hour
-	day             = 24 * time.Hour
+	dayDuration     = 24 * time.Hour
 )
 
 var errStoreTimeout = errors.New("store request timed out")

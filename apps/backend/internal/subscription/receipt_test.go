@@ -82,7 +82,7 @@ func TestReplayedReceiptChangesNothing(t *testing.T) {
 	f := newFixture(t)
 	receipt := f.purchasePlan(subscription.PlanMonthly)
 	expected := f.getSubscription()
-	f.server.AdvanceTime(10 * day)
+	f.server.AdvanceTime(10 * dayDuration)
 
 	require.Equal(t, expected, apitest.Decode[oapi.Subscription](submitReceipt(f.user, receipt)))
 }
@@ -151,7 +151,7 @@ func TestPurchaseOfDeletedAccountCanBeRestored(t *testing.T) {
 func TestPlanChangeReplacesExpiry(t *testing.T) {
 	f := newFixture(t)
 	f.purchasePlan(subscription.PlanYearly)
-	f.server.AdvanceTime(5 * day)
+	f.server.AdvanceTime(5 * dayDuration)
 
 	f.purchasePlan(subscription.PlanMonthly)
 

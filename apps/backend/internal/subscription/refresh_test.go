@@ -36,7 +36,7 @@ func TestRefreshSkipsRecentlyVerifiedPurchase(t *testing.T) {
 func TestFailedRefreshIsRetried(t *testing.T) {
 	f := newFixture(t)
 	f.purchasePlan(subscription.PlanMonthly)
-	f.server.AdvanceTime(31 * day)
+	f.server.AdvanceTime(31 * dayDuration)
 	f.store.setError(errStoreTimeout)
 	require.ErrorIs(t, f.runRefreshJob(), errStoreTimeout)
 	f.store.setError(nil)
@@ -52,7 +52,7 @@ func TestFailedRefreshDoesNotBlockOtherPurchases(t *testing.T) {
 	submitReceipt(f.server.CreateUser(), f.createReceipt("failing", subscription.PlanMonthly)).RequireStatus(http.StatusOK)
 	f.server.AdvanceTime(time.Hour)
 	f.purchasePlan(subscription.PlanMonthly)
-	f.server.AdvanceTime(31 * day)
+	f.server.AdvanceTime(31 * dayDuration)
 	f.store.beforeResponse = func(purchase subscription.Purchase) error {
 		if purchase.OriginalTransactionID == "failing" {
 			return errStoreTimeout
@@ -69,10 +69,10 @@ func TestRefreshStopsAfterRecoveryPeriod(t *testing.T) {
 	f := newFixture(t)
 	f.purchasePlan(subscription.PlanMonthly)
 	f.applyStoreEvent(fakestore.EventExpire)
-	f.server.AdvanceTime(61 * day)
+	f.server.AdvanceTime(61 * dayDuration)
 	require.NoError(t, f.runRefreshJob())
 	f.store.setError(errStoreTimeout)
-	f.server.AdvanceTime(day)
+	f.server.AdvanceTime(dayDuration)
 
 	require.NoError(t, f.runRefreshJob())
 }

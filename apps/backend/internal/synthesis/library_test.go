@@ -69,13 +69,13 @@ func TestSustainedTonesHaveStatedFrequency(t *testing.T) {
 }
 
 func TestBinauralChannelsDifferByStatedFrequency(t *testing.T) {
-	cases := map[string]struct{ leftHz, rightHz float64 }{
+	testCases := map[string]struct{ leftHz, rightHz float64 }{
 		"deep-night":  {140, 142},
 		"daydream":    {174, 180},
 		"still-water": {210, 220},
 		"clear-sky":   {264, 280},
 	}
-	for id, expected := range cases {
+	for id, expected := range testCases {
 		t.Run(id, func(t *testing.T) {
 			channels := trackRenderers[id]().channels
 

@@ -35,6 +35,27 @@ func TestPullReturnsPagesOfFiveHundredRecords(t *testing.T) {
 	require.Equal(t, []bool{true, false}, []bool{firstPage.HasMore, secondPage.HasMore})
 }
 
+func TestPageQueryReadsOnlyItsRowsWithoutTableStatistics(t *testing.T) {
+	t.Parallel()
+	const rowLimit = 501
+	user := apitest.NewServer(t).CreateUser()
+	user.Server.ExecuteSQL("ALTER TABLE sync_records SET (autovacuum_enabled = false)")
+	user.Server.ExecuteSQL(`
+		INSERT INTO sync_records (user_id, entity, id, revision, updated_at, mutation_id)
+		SELECT $1, 'habit', revision::text, revision, 1, gen_random_uuid() FROM generate_series(1, 20000) AS revision`, user.UserID)
+	tx, err := user.Server.Pool.Begin(t.Context())
+	require.NoError(t, err)
+	defer func() { _ = tx.Rollback(t.Context()) }()
+
+	_, err = db.New(tx).ListRecordsAfterRevision(t.Context(), db.ListRecordsAfterRevisionParams{UserID: user.UserID, RowLimit: rowLimit})
+
+	require.NoError(t, err)
+	var readRowCount int
+	row := tx.QueryRow(t.Context(), "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables WHERE relname = 'sync_records'")
+	require.NoError(t, row.Scan(&readRowCount))
+	require.Equal(t, rowLimit, readRowCount)
+}
+
 func TestPagedPullsMissNoRecordDuringConcurrentPushes(t *testing.T) {
 	t.Parallel()
 	const writerCount, batchCount, batchSize = 8, 30, 5

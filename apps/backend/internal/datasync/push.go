@@ -3,6 +3,7 @@ package datasync
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -13,7 +14,7 @@ import (
 // Push stores each record that is newer than the stored version. Keys must be distinct.
 // It returns the stored version for each superseded record; a replay is not superseded.
 func (s *Service) Push(ctx context.Context, userID uuid.UUID, records []Record) (map[Key]Record, error) {
-	var storedRows []db.ListRecordsByKeyRow
+	var storedRows []db.ListRecordsByEntityAndIDRow
 	err := postgres.RunInTransaction(ctx, s.pool, func(queries *db.Queries) error {
 		recordCount := int64(len(records))
 		// The counter's row lock is held until commit, so a user's revisions become visible in order.
@@ -26,7 +27,11 @@ func (s *Service) Push(ctx context.Context, userID uuid.UUID, records []Record) 
 		if err != nil || appliedCount == recordCount {
 			return err
 		}
-		storedRows, err = queries.ListRecordsByKey(ctx, db.ListRecordsByKeyParams{UserID: userID, Entities: params.Entities, Ids: params.Ids})
+		// Duplicate entities would inflate the estimated cost of the primary key lookups.
+		entities := slices.Compact(slices.Sorted(slices.Values(params.Entities)))
+		storedRows, err = queries.ListRecordsByEntityAndID(ctx, db.ListRecordsByEntityAndIDParams{
+			UserID: userID, Entities: entities, Ids: params.Ids,
+		})
 		return err
 	})
 	if err != nil {
@@ -48,15 +53,16 @@ func buildUpsertParams(userID uuid.UUID, records []Record, firstRevision int64) 
 	return params
 }
 
-func findWinners(pushedRecords []Record, storedRows []db.ListRecordsByKeyRow) map[Key]Record {
-	winners := make(map[Key]Record, len(storedRows))
+func findWinners(pushedRecords []Record, storedRows []db.ListRecordsByEntityAndIDRow) map[Key]Record {
+	storedRecords := make(map[Key]Record, len(storedRows))
 	for _, row := range storedRows {
 		key := Key{Entity: row.Entity, ID: row.ID}
-		winners[key] = Record{Key: key, UpdatedAt: row.UpdatedAt, MutationID: row.MutationID, Payload: row.Payload}
+		storedRecords[key] = Record{Key: key, UpdatedAt: row.UpdatedAt, MutationID: row.MutationID, Payload: row.Payload}
 	}
-	for _, record := range pushedRecords {
-		if winners[record.Key].MutationID == record.MutationID {
-			delete(winners, record.Key)
+	winners := map[Key]Record{}
+	for _, pushed := range pushedRecords {
+		if stored, isListed := storedRecords[pushed.Key]; isListed && stored.MutationID != pushed.MutationID {
+			winners[pushed.Key] = stored
 		}
 	}
 	return winners

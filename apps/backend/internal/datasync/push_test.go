@@ -100,6 +100,17 @@ func TestReplayCreatesNoRevision(t *testing.T) {
 	require.Empty(t, pullPage(user, cursor).Records)
 }
 
+func TestRecordOfAnotherEntityWithAnEqualIDIsNotAWinner(t *testing.T) {
+	t.Parallel()
+	user := apitest.NewServer(t).CreateUser()
+	replayedEntry := buildEntry("2026-10-01", 1, "replayed")
+	pushRecords(user, replayedEntry, buildEntry(entryDate, 2, "equal id"))
+
+	results := pushRecords(user, replayedEntry, buildRecord(oapi.SyncEntityCycle, entryDate, 1, nil))
+
+	require.Equal(t, []oapi.PushResult{{Status: oapi.PushResultStatusApplied}, {Status: oapi.PushResultStatusApplied}}, results)
+}
+
 func TestInvalidRecordIsRejectedWithoutBlockingTheBatch(t *testing.T) {
 	t.Parallel()
 	user := apitest.NewServer(t).CreateUser()

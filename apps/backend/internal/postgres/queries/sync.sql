@@ -12,15 +12,19 @@ SET revision = excluded.revision, updated_at = excluded.updated_at,
     mutation_id = excluded.mutation_id, payload = excluded.payload
 WHERE (stored.updated_at, stored.mutation_id) < (excluded.updated_at, excluded.mutation_id);
 
--- name: ListRecordsByKey :many
+-- name: ListRecordsByEntityAndID :many
+-- Matches any combination of entities and ids. A join on the pairs compares each pair with each
+-- of the user's rows when PostgreSQL underestimates their count.
 SELECT entity, id, updated_at, mutation_id, payload FROM sync_records
-WHERE user_id = @user_id AND (entity, id) IN (SELECT unnest(@entities::text[]), unnest(@ids::text[]));
+WHERE user_id = @user_id AND entity = ANY(@entities::text[]) AND id = ANY(@ids::text[]);
 
 -- name: ListRecordsAfterRevision :many
+-- The subquery hides row_limit from the planner, which then reads the index in revision order.
+-- With a visible limit above its row estimate for user_id, it reads and sorts all of the user's rows.
 SELECT entity, id, revision, updated_at, mutation_id, payload FROM sync_records
 WHERE user_id = @user_id AND revision > @revision
 ORDER BY revision
-LIMIT @row_limit;
+LIMIT (SELECT @row_limit::integer);
 
 -- name: GetSyncEpoch :one
 SELECT epoch FROM sync_epoch;

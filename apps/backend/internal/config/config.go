@@ -13,7 +13,7 @@ import (
 // Config is the complete server configuration. docs/deployment.md describes each variable.
 type Config struct {
 	ListenAddress  string   `env:"LISTEN_ADDRESS" envDefault:":8080" validate:"required"`
-	PublicURL      string   `env:"PUBLIC_URL" validate:"required,https_url"`
+	PublicURL      string   `env:"PUBLIC_URL" validate:"required,https_url,endsnotwith=/"`
 	DatabaseURL    string   `env:"DATABASE_URL" validate:"required"`
 	SecretKey      string   `env:"SECRET_KEY" validate:"required,min=32"`
 	ContactEmail   string   `env:"CONTACT_EMAIL" validate:"required,email"`

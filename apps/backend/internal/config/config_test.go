@@ -38,6 +38,12 @@ func TestPublicURLRequiresHTTPS(t *testing.T) {
 	require.ErrorContains(t, err, "PUBLIC_URL")
 }
 
+func TestPublicURLRejectsTrailingSlash(t *testing.T) {
+	_, err := loadConfig("PUBLIC_URL=https://tidelle.example/")
+
+	require.ErrorContains(t, err, "PUBLIC_URL")
+}
+
 func TestAppleKeyRequiresClientID(t *testing.T) {
 	_, err := loadConfig("APPLE_KEY_ID=ABC123")
 

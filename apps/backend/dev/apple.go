@@ -1,6 +1,7 @@
 package main
 
 import (
+	"cmp"
 	"fmt"
 	"net/http"
 
@@ -23,7 +24,8 @@ func installFakeApple(deps *app.Dependencies, mux *http.ServeMux) error {
 	deps.AppleEndpoints = appleid.NewEndpoints(deps.Config.PublicURL + fakeApplePath)
 	mux.Handle(fakeApplePath+"/", http.StripPrefix(fakeApplePath, apple))
 
-	// Replaces the authorization sheet in the browser preview, for a user who hides her email.
+	// Replaces the authorization sheet in the browser preview, with a relay address unless
+	// the form has an email.
 	mux.HandleFunc("POST "+fakeApplePath+"/credentials", func(w http.ResponseWriter, r *http.Request) {
 		if !isLoopbackRequest(r) {
 			http.Error(w, "Apple credentials are served on loopback only", http.StatusForbidden)
@@ -32,9 +34,9 @@ func installFakeApple(deps *app.Dependencies, mux *http.ServeMux) error {
 		credentials, err := apple.IssueCredentials(jwt.MapClaims{
 			"sub":              r.PostFormValue("subject"),
 			"nonce":            r.PostFormValue("nonce"),
-			"email":            r.PostFormValue("subject") + "@relay.example",
+			"email":            cmp.Or(r.PostFormValue("email"), r.PostFormValue("subject")+"@relay.example"),
 			"email_verified":   true,
-			"is_private_email": true,
+			"is_private_email": r.PostFormValue("email") == "",
 		})
 		if err != nil {
 			http.Error(w, err.Error(), http.StatusInternalServerError)

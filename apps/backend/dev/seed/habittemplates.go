@@ -7,7 +7,7 @@ type habitTemplate struct {
 	weekdays     []int
 	steps        []string
 	isPMSOnly    bool
-	// streak is the number of scheduled days before today that are done in a row.
+	// streak is the number of consecutive completed scheduled days before today.
 	streak          int
 	todayCheckCount int
 }

@@ -55,7 +55,7 @@ func (s *Service) UpdateDisplayName(ctx context.Context, userID uuid.UUID, displ
 }
 
 func normalizeDisplayName(displayName string) (string, error) {
-	// Only base letters are compared, so accents, digits and punctuation cannot disguise a reserved name.
+	// Only base letters are compared, so accents, digits and punctuation cannot bypass reservedNames.
 	letters := strings.Map(func(character rune) rune {
 		if !unicode.IsLetter(character) {
 			return -1

@@ -19,7 +19,7 @@ var (
 )
 
 // AddEmail consumes code and stores email on an account without one. It never replaces an
-// address, so a stolen token cannot lock the owner out.
+// address, so a compromised token cannot remove the owner's sign-in method.
 func (s *Service) AddEmail(ctx context.Context, userID uuid.UUID, email, code, clientIP string) (Account, error) {
 	email, err := normalizeEmail(email)
 	if err != nil {

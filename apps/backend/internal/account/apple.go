@@ -35,7 +35,7 @@ type AppleCredentials struct {
 
 // CreateAppleNonce returns a single-use value that the identity token must contain.
 func (s *Service) CreateAppleNonce(ctx context.Context, clientIP string) (string, error) {
-	if !s.apple.IsEnabled() {
+	if !s.apple.IsConfigured() {
 		return "", errAppleUnavailable
 	}
 	if err := s.limiter.Consume(ctx, ipNonceLimit, s.keyring.Hash(clientIP)); err != nil {
@@ -51,7 +51,7 @@ func (s *Service) CreateAppleNonce(ctx context.Context, clientIP string) (string
 
 // SignInWithApple verifies credentials and starts a session, creating the account on first use.
 func (s *Service) SignInWithApple(ctx context.Context, credentials AppleCredentials) (Session, error) {
-	if !s.apple.IsEnabled() {
+	if !s.apple.IsConfigured() {
 		return Session{}, errAppleUnavailable
 	}
 	identity, err := s.apple.VerifyIdentityToken(ctx, credentials.IdentityToken)
@@ -106,8 +106,8 @@ func (s *Service) upsertAppleUser(ctx context.Context, identity appleid.Identity
 	return user, err
 }
 
-// getSignInEmail returns nil unless Apple verified the address and it is not a relay, which the
-// user does not know by heart and can switch off.
+// getSignInEmail returns nil unless Apple verified the address and it is not a relay, which is
+// randomly generated and whose forwarding the user can disable.
 func getSignInEmail(identity appleid.Identity) *string {
 	email, err := normalizeEmail(identity.Email)
 	if err != nil || !identity.IsEmailVerified || identity.IsRelayEmail {

@@ -20,7 +20,7 @@ const (
 // revokeAppleTokens processes due revocations until none is left or one fails. A claim postpones
 // its row, so other instances skip it and a crash or failure leads to a retry.
 func (s *Service) revokeAppleTokens(ctx context.Context) error {
-	if !s.apple.IsEnabled() {
+	if !s.apple.IsConfigured() {
 		return nil
 	}
 	for {

@@ -13,7 +13,6 @@ const (
 	Forbidden
 	NotFound
 	Conflict
-	Gone
 	TooLarge
 	RateLimited
 	Unavailable

@@ -25,9 +25,9 @@ var ErrInvalidCredentials = errors.New("identity token or authorization code is 
 
 // Endpoints holds the URLs of Apple's REST API.
 type Endpoints struct {
-	KeysURL   string
-	TokenURL  string
-	RevokeURL string
+	KeysURL       string
+	TokenURL      string
+	RevocationURL string
 }
 
 // ProductionEndpoints are Apple's servers.
@@ -35,7 +35,7 @@ var ProductionEndpoints = NewEndpoints(issuer)
 
 // NewEndpoints returns the endpoints below baseURL.
 func NewEndpoints(baseURL string) Endpoints {
-	return Endpoints{KeysURL: baseURL + "/auth/keys", TokenURL: baseURL + "/auth/token", RevokeURL: baseURL + "/auth/revoke"}
+	return Endpoints{KeysURL: baseURL + "/auth/keys", TokenURL: baseURL + "/auth/token", RevocationURL: baseURL + "/auth/revoke"}
 }
 
 // Client verifies identity tokens, and obtains and revokes refresh tokens.
@@ -68,5 +68,5 @@ func NewClient(cfg config.Apple, endpoints Endpoints, now clock.Clock) (*Client,
 	}, nil
 }
 
-// IsEnabled reports whether the other methods may be called.
-func (c *Client) IsEnabled() bool { return c.config.ClientID != "" }
+// IsConfigured reports whether the server has Apple credentials, which every other method requires.
+func (c *Client) IsConfigured() bool { return c.config.ClientID != "" }

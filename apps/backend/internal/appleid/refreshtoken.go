@@ -47,7 +47,7 @@ func (c *Client) ExchangeCode(ctx context.Context, authorizationCode, subject st
 
 // RevokeToken ends the app's authorization. It also succeeds for a token that is already invalid.
 func (c *Client) RevokeToken(ctx context.Context, refreshToken string) error {
-	_, err := c.postForm(ctx, c.endpoints.RevokeURL, url.Values{"token": {refreshToken}, "token_type_hint": {"refresh_token"}})
+	_, err := c.postForm(ctx, c.endpoints.RevocationURL, url.Values{"token": {refreshToken}, "token_type_hint": {"refresh_token"}})
 	return err
 }
 

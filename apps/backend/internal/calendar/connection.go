@@ -80,7 +80,7 @@ func (s *Service) DisconnectCalendar(ctx context.Context, userID uuid.UUID) erro
 			return err
 		}
 		if link.Status == statusConnected {
-			row, err := queries.InsertCalendarRevocation(ctx, db.InsertCalendarRevocationParams{
+			row, err := queries.CreateCalendarRevocation(ctx, db.CreateCalendarRevocationParams{
 				LinkID: link.ID, EncryptedRefreshToken: link.EncryptedRefreshToken,
 			})
 			if err != nil {

@@ -71,7 +71,7 @@ func (s *Service) storePost(ctx context.Context, queries *db.Queries, authorID u
 		if err != nil {
 			return db.Post{}, err
 		}
-		// A named reply under her own anonymous post would identify her.
+		// A named reply to the author's own anonymous post would identify the author.
 		isAnonymous = isAnonymous || (parent.IsAnonymous && *parent.AuthorID == authorID)
 	}
 	// The row lock serializes one author's posts, which makes the replay check and the limit exact.

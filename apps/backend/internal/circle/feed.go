@@ -66,7 +66,7 @@ func (s *Service) ListReplies(ctx context.Context, readerID, postID uuid.UUID, c
 	if _, err := s.GetPost(ctx, readerID, postID); err != nil {
 		return Page{}, err
 	}
-	params := db.ListRepliesParams{ReaderID: readerID, ParentID: postID, RowCount: replyPageSize + 1}
+	params := db.ListRepliesParams{ReaderID: readerID, ParentID: postID, RowLimit: replyPageSize + 1}
 	if cursor != nil {
 		params.Cursor = *cursor
 	}

@@ -40,7 +40,7 @@ func (s *Service) ListReportedPosts(ctx context.Context, moderatorID uuid.UUID, 
 	if isRemoved {
 		statuses = []string{statusRemoved}
 	}
-	rows, err := s.queries.ListReportedPosts(ctx, db.ListReportedPostsParams{Statuses: statuses, RowCount: moderationPageSize})
+	rows, err := s.queries.ListReportedPosts(ctx, db.ListReportedPostsParams{Statuses: statuses, RowLimit: moderationPageSize})
 	if err != nil {
 		return nil, fmt.Errorf("list posts with statuses %v: %w", statuses, err)
 	}

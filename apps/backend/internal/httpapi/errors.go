@@ -31,7 +31,6 @@ var statusByKind = map[apperror.Kind]int{
 	apperror.Forbidden:       http.StatusForbidden,
 	apperror.NotFound:        http.StatusNotFound,
 	apperror.Conflict:        http.StatusConflict,
-	apperror.Gone:            http.StatusGone,
 	apperror.TooLarge:        http.StatusRequestEntityTooLarge,
 	apperror.RateLimited:     http.StatusTooManyRequests,
 	apperror.Unavailable:     http.StatusServiceUnavailable,

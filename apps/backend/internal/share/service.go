@@ -44,7 +44,7 @@ func (s *Service) revokePausedShares(ctx context.Context) error {
 // requests, and ensures that a snapshot exists exactly while a share does.
 func (s *Service) runWithOwnerLock(ctx context.Context, userID uuid.UUID, operation func(*db.Queries) error) error {
 	return postgres.RunInTransaction(ctx, s.pool, func(queries *db.Queries) error {
-		if err := queries.LockShareOwner(ctx, userID); err != nil {
+		if err := queries.LockUser(ctx, userID); err != nil {
 			return err
 		}
 		return operation(queries)

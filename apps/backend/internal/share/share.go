@@ -22,7 +22,7 @@ const (
 )
 
 var (
-	errLabelBlank   = apperror.New(apperror.Invalid, "share_label_blank", "label contains only white space")
+	errLabelBlank   = apperror.New(apperror.Invalid, "share_label_blank", "label contains only whitespace")
 	errLimitReached = apperror.New(apperror.Conflict, "share_limit_reached", fmt.Sprintf("user already has %d shares", maxShareCount))
 )
 
@@ -50,7 +50,7 @@ func (s *Service) CreateShare(ctx context.Context, userID uuid.UUID, label strin
 		return Share{}, "", errLabelBlank
 	}
 	token := gonanoid.MustGenerate(tokenAlphabet, tokenLength)
-	var row db.InsertShareRow
+	var row db.CreateShareRow
 	err := s.runWithOwnerLock(ctx, userID, func(queries *db.Queries) error {
 		existingRows, err := queries.ListShares(ctx, userID)
 		if err != nil {
@@ -59,7 +59,7 @@ func (s *Service) CreateShare(ctx context.Context, userID uuid.UUID, label strin
 		if len(existingRows) >= maxShareCount {
 			return errLimitReached
 		}
-		row, err = queries.InsertShare(ctx, db.InsertShareParams{
+		row, err = queries.CreateShare(ctx, db.CreateShareParams{
 			UserID: userID, Label: label, TokenHash: hashToken(token), CreatedAt: s.now(),
 		})
 		if err != nil {

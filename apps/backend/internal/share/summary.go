@@ -9,12 +9,11 @@ import (
 
 	"github.com/jackc/pgx/v5"
 
-	"tidelle/backend/internal/apperror"
 	"tidelle/backend/internal/postgres/db"
 )
 
 // ErrLinkExpired is the one error for unknown, revoked and paused tokens.
-var ErrLinkExpired = apperror.New(apperror.Gone, "link_expired", "token is unknown, revoked or paused")
+var ErrLinkExpired = errors.New("token is unknown, revoked or paused")
 
 // Summary is everything that a viewer sees. Dates have the form YYYY-MM-DD.
 type Summary struct {

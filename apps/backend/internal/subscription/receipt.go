@@ -43,7 +43,7 @@ func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt s
 func (s *Service) savePurchase(ctx context.Context, userID uuid.UUID, purchase Purchase, verifiedAt time.Time) error {
 	return postgres.RunInTransaction(ctx, s.pool, func(queries *db.Queries) error {
 		// The lock makes the derivation include a concurrently saved purchase of the same user.
-		if err := queries.LockPremiumUntil(ctx, userID); err != nil {
+		if err := queries.LockUser(ctx, userID); err != nil {
 			return fmt.Errorf("lock user_id %s: %w", userID, err)
 		}
 		premiumUntil := purchase.getPremiumUntil()

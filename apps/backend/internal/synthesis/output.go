@@ -14,7 +14,7 @@ import (
 
 const (
 	audioExtension = ".wav"
-	// sortOrderStep leaves room for an operator's recordings between the built-in tracks.
+	// sortOrderStep reserves sortOrder values between the built-in tracks for an operator's recordings.
 	sortOrderStep = 10
 	cueSeconds    = 2
 )

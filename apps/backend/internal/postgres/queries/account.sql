@@ -22,6 +22,9 @@ RETURNING *;
 -- name: GetUser :one
 SELECT * FROM users WHERE id = @id;
 
+-- name: LockUser :exec
+SELECT 1 FROM users WHERE id = @id FOR NO KEY UPDATE;
+
 -- name: UpdateDisplayName :one
 UPDATE users SET display_name = @display_name WHERE id = @id RETURNING *;
 

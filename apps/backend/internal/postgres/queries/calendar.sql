@@ -47,7 +47,7 @@ WHERE id = @id AND encrypted_refresh_token = @encrypted_refresh_token;
 UPDATE calendar_links SET encrypted_agenda = NULL, agenda_fetched_at = NULL
 WHERE agenda_fetched_at <= @cutoff::timestamptz;
 
--- name: InsertCalendarRevocation :one
+-- name: CreateCalendarRevocation :one
 INSERT INTO calendar_revocations (link_id, encrypted_refresh_token)
 VALUES (@link_id, @encrypted_refresh_token)
 RETURNING *;

@@ -19,7 +19,7 @@ LIMIT 21;
 SELECT * FROM readable_posts
 WHERE reader_id = @reader_id AND parent_id = @parent_id::uuid AND sequence_number > @cursor
 ORDER BY sequence_number
-LIMIT @row_count;
+LIMIT @row_limit;
 
 -- name: GetReadablePost :one
 SELECT * FROM readable_posts WHERE reader_id = @reader_id AND id = @id;

@@ -29,4 +29,4 @@ ORDER BY
     post.status = 'hidden' DESC,
     CASE WHEN post.status = 'removed' THEN post.sequence_number END DESC,
     post.sequence_number
-LIMIT @row_count;
+LIMIT @row_limit;

@@ -1,10 +1,7 @@
--- name: LockShareOwner :exec
-SELECT 1 FROM users WHERE id = @id FOR NO KEY UPDATE;
-
 -- name: ListShares :many
 SELECT id, label, created_at FROM shares WHERE user_id = @user_id ORDER BY created_at, id;
 
--- name: InsertShare :one
+-- name: CreateShare :one
 INSERT INTO shares (user_id, label, token_hash, created_at)
 VALUES (@user_id, @label, @token_hash, @created_at)
 RETURNING id, label, created_at;

@@ -4,9 +4,6 @@ SELECT premium_until FROM users WHERE id = @id;
 -- name: GetLatestPurchase :one
 SELECT * FROM purchases WHERE user_id = @user_id ORDER BY premium_until DESC LIMIT 1;
 
--- name: LockPremiumUntil :exec
-SELECT 1 FROM users WHERE id = @id FOR NO KEY UPDATE;
-
 -- name: UpsertPurchase :exec
 INSERT INTO purchases (original_transaction_id, user_id, plan_id, status, premium_until, verified_at, next_refresh_at)
 VALUES (@original_transaction_id, @user_id, @plan_id, @status, @premium_until, @verified_at, @next_refresh_at)

@@ -8,10 +8,26 @@ declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { dependsOnRecord?: (key: RecordKey) => boolean };
     mutationMeta: {
-      /** The caller displays the error, so no toast is shown. */
+      /** The caller displays the error, so no toast is shown while it is mounted. */
       hasInlineError?: boolean;
     };
   }
+}
+
+/** Reports each failure in a toast, unless its caller is still mounted and displays it. */
+function createMutationCache(): MutationCache {
+  const unobservedMutations = new WeakSet<object>();
+  const mutationCache = new MutationCache({
+    onError(error, _variables, _context, mutation) {
+      if (!mutation.meta?.hasInlineError || unobservedMutations.has(mutation))
+        showToast({ message: getErrorMessage(error), kind: 'error' });
+    },
+  });
+  mutationCache.subscribe((event) => {
+    if (event.type === 'observerAdded') unobservedMutations.delete(event.mutation);
+    if (event.type === 'observerRemoved') unobservedMutations.add(event.mutation);
+  });
+  return mutationCache;
 }
 
 export function createQueryClient(): QueryClient {
@@ -21,12 +37,7 @@ export function createQueryClient(): QueryClient {
       queries: { networkMode: 'always', retry: false, refetchOnReconnect: true },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
-    mutationCache: new MutationCache({
-      onError(error, _variables, _context, mutation) {
-        if (!mutation.meta?.hasInlineError)
-          showToast({ message: getErrorMessage(error), kind: 'error' });
-      },
-    }),
+    mutationCache: createMutationCache(),
   });
 }
 

@@ -15,7 +15,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 const QUERY_NAME = 'checkedDays';
 
 /** Covers every habit when `habitId` is omitted. */
-export function buildCheckedDaysQuery(
+export function createCheckedDaysQuery(
   range: DateRange,
   habitId?: string,
 ): LocalQuery<CheckedDaysByHabit> {
@@ -38,7 +38,7 @@ export function useCheckedDays<Selection>(
   select: (checkedDays: CheckedDaysByHabit) => Selection,
 ) {
   const { database } = useRuntime();
-  return useQuery({ ...toQueryOptions(database, buildCheckedDaysQuery(range)), select });
+  return useQuery({ ...toQueryOptions(database, createCheckedDaysQuery(range)), select });
 }
 
 /** Subscribes to one habit's part of the checks that `useHabitList` loaded. */

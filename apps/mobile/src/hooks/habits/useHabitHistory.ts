@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 
 import { combineQueries } from '../combineQueries';
 import { useLocalQuery } from '../useLocalQuery';
-import { buildCheckedDaysQuery } from './useCheckedDays';
+import { createCheckedDaysQuery } from './useCheckedDays';
 import { useHabits } from './useHabits';
 
 /** The span of the statistics by phase. */
@@ -21,8 +21,8 @@ export function useHabitHistory(habit: Habit, timeline: PhaseTimeline) {
   const startDate = getHabitStartDate(habit);
   const recentRange = getTrailingRange(timeline.today, RECENT_DAY_COUNT);
   const olderRange = { startDate, endDate: addDays(recentRange.startDate, -1) };
-  const recentQuery = useLocalQuery(buildCheckedDaysQuery(recentRange, habit.id));
-  const olderQuery = useLocalQuery(buildCheckedDaysQuery(olderRange, habit.id));
+  const recentQuery = useLocalQuery(createCheckedDaysQuery(recentRange, habit.id));
+  const olderQuery = useLocalQuery(createCheckedDaysQuery(olderRange, habit.id));
   const { data: recentChecks } = recentQuery;
   const { data: olderChecks } = olderQuery;
 
@@ -39,7 +39,7 @@ export function useHabitHistory(habit: Habit, timeline: PhaseTimeline) {
 export function useRecentHabitDays(timeline: PhaseTimeline) {
   const range = useMemo(() => getTrailingRange(timeline.today, RECENT_DAY_COUNT), [timeline.today]);
   const habitsQuery = useHabits();
-  const checksQuery = useLocalQuery(buildCheckedDaysQuery(range));
+  const checksQuery = useLocalQuery(createCheckedDaysQuery(range));
   const { data: habits } = habitsQuery;
   const { data: checks } = checksQuery;
 

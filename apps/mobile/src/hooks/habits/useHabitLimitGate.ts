@@ -5,9 +5,9 @@ import { usePremiumGate } from '../premium/usePremiumGate';
 
 /** The returned function runs an action that adds an active habit to `habits`. */
 export function useHabitLimitGate(habits: readonly Habit[]) {
-  const runWithPremium = usePremiumGate();
+  const requirePremium = usePremiumGate();
   return (action: () => void) => {
-    if (isFreeHabitLimitReached(habits)) runWithPremium('habits', action);
+    if (isFreeHabitLimitReached(habits)) requirePremium('habits', action);
     else action();
   };
 }

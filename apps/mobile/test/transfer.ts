@@ -7,15 +7,10 @@ import { launchApp, pressControl, type DeviceOptions, type TestDevice } from './
 
 export function createPickedFile(content: string | Buffer): PickedFile {
   const bytes = Buffer.from(content);
-  let offset = 0;
   return {
     fileName: 'history',
     byteCount: bytes.length,
-    async readChunk(maxByteCount) {
-      const chunk = bytes.subarray(offset, offset + maxByteCount);
-      offset += chunk.length;
-      return chunk;
-    },
+    readBytes: async (offset, maxByteCount) => bytes.subarray(offset, offset + maxByteCount),
     close: jest.fn(),
   };
 }

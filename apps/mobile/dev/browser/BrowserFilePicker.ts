@@ -1,13 +1,11 @@
 import type { FilePicker, PickedFile } from '../../src/services/files/filePicker';
 
 function toPickedFile(file: File): PickedFile {
-  let offset = 0;
   return {
     fileName: file.name,
     byteCount: file.size,
-    async readChunk(maxByteCount) {
+    async readBytes(offset, maxByteCount) {
       const blob = file.slice(offset, offset + maxByteCount);
-      offset += blob.size;
       return new Uint8Array(await blob.arrayBuffer());
     },
     close: () => undefined,

@@ -120,7 +120,7 @@ it('names the file to extract from a password-protected ZIP', async () => {
 it('reports a failed read', async () => {
   await launchImport(() => ({
     ...createClueFile(),
-    readChunk: () => Promise.reject(new Error('I/O error')),
+    readBytes: () => Promise.reject(new Error('I/O error')),
   }));
 
   expect(await screen.findByText('We couldn’t open this file')).toBeOnTheScreen();
@@ -136,7 +136,7 @@ it('stays on the introduction when the picker is cancelled', async () => {
 
 it('closes the file without a preview when the read is cancelled', async () => {
   const firstChunk = Promise.withResolvers<Uint8Array>();
-  const file = { ...createClueFile(), readChunk: () => firstChunk.promise };
+  const file = { ...createClueFile(), readBytes: () => firstChunk.promise };
   await launchImport(() => file);
 
   await pressControl('Cancel');

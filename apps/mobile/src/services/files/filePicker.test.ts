@@ -22,12 +22,20 @@ it('reports the original name and the size of the copy', async () => {
   expect(pickedFile).toMatchObject({ fileName: 'My periods.csv', byteCount: 3 });
 });
 
-it('reads sequential chunks until an empty one', async () => {
+it('reads from an offset before the previous read', async () => {
+  const { pickedFile } = await pickCachedCopy('abcd');
+  await pickedFile?.readBytes(3, 1);
+
+  expect(new TextDecoder().decode(await pickedFile?.readBytes(1, 2))).toBe('bc');
+});
+
+it.each([
+  [2, 1],
+  [3, 0],
+])('stops at the end of a 3-byte file when reading from offset %i', async (offset, byteCount) => {
   const { pickedFile } = await pickCachedCopy('abc');
 
-  expect(await pickedFile?.readChunk(2)).toHaveLength(2);
-  expect(await pickedFile?.readChunk(2)).toHaveLength(1);
-  expect(await pickedFile?.readChunk(2)).toHaveLength(0);
+  expect(await pickedFile?.readBytes(offset, 2)).toHaveLength(byteCount);
 });
 
 it('deletes the cached copy on close', async () => {

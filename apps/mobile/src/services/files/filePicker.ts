@@ -26,7 +26,10 @@ export function createFilePicker(): FilePicker {
       return {
         fileName: asset.name,
         byteCount: file.size,
-        readChunk: (maxByteCount) => handle.readBytes(maxByteCount),
+        readBytes(offset, maxByteCount) {
+          handle.offset = offset;
+          return handle.readBytes(maxByteCount);
+        },
         close() {
           handle.close();
           // The copy holds health data outside the encrypted database.

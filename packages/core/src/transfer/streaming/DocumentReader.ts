@@ -7,22 +7,23 @@ import {
 import { parseImportText } from '../parseImportText';
 import { rejectImport } from '../rejectImport';
 import type { FileImportResult, RejectedImport } from '../types';
-import type { ChunkReader } from './ChunkReader';
+import type { ChunkReader } from './streamRange';
 
 const MAX_BUFFERED_BYTE_COUNT = 100_000_000;
 export const MAX_STREAMED_BYTE_COUNT = 4_000_000_000;
 
 /** Reads one uncompressed file. Apple Health XML is streamed; other formats are buffered. */
 export class DocumentReader implements ChunkReader {
+  readonly maxChunkByteCount = 65_536;
   private readonly decoder = new TextDecoder('utf-8', { fatal: true });
   private healthParser: AppleHealthParser | null = null;
   private text = '';
   private byteCount = 0;
 
-  /** `declaredByteCount` allows an early rejection. A ZIP entry may omit or understate it. */
+  /** `declaredByteCount` allows an early rejection. A ZIP entry may understate it. */
   constructor(
     private readonly today: LocalDate,
-    private readonly declaredByteCount = 0,
+    private readonly declaredByteCount: number,
   ) {}
 
   writeChunk(chunk: Uint8Array, isLastChunk = false): RejectedImport | null {

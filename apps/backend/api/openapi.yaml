@@ -689,7 +689,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/Subscription"
+                $ref: "#/components/schemas/ReceiptConfirmation"
         default:
           $ref: "#/components/responses/Failure"
   /sync/push:
@@ -1576,6 +1576,17 @@ components:
           maxLength: 16384
           x-oapi-codegen-extra-tags:
             binding: min=1,max=16384,text
+    ReceiptConfirmation:
+      allOf:
+        - $ref: "#/components/schemas/Subscription"
+        - type: object
+          required:
+            - receiptGrantsAccess
+          properties:
+            receiptGrantsAccess:
+              type: boolean
+              description: False for an ended purchase, even while another purchase grants
+                access.
     PlanId:
       type: string
       enum:

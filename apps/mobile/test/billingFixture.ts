@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import type { Subscription } from '@tidelle/core';
+import { hasPremiumAccess, type Subscription } from '@tidelle/core';
 
 import { FAKE_PLANS } from '../dev/FakeBilling';
 import { EMPTY_BILLING_STATUS, type Billing } from '../src/services/billing/billing';
@@ -34,7 +34,7 @@ export async function createBillingFixture(initialSubscription: Subscription = {
   function acceptReceipts(subscription = ACTIVE_SUBSCRIPTION) {
     api.setHandler(RECEIPT_ROUTE, () => {
       setSubscription(subscription);
-      return subscription;
+      return { ...subscription, receiptGrantsAccess: hasPremiumAccess(subscription.status) };
     });
   }
 

@@ -24,7 +24,7 @@ paths:
           description: The subscription after the verified purchase is stored.
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Subscription' }
+              schema: { $ref: '#/components/schemas/ReceiptConfirmation' }
         default: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
@@ -33,6 +33,15 @@ components:
       required: [receipt]
       properties:
         receipt: { type: string, minLength: 1, maxLength: 16384 }
+    ReceiptConfirmation:
+      allOf:
+        - $ref: '#/components/schemas/Subscription'
+        - type: object
+          required: [receiptGrantsAccess]
+          properties:
+            receiptGrantsAccess:
+              type: boolean
+              description: False for an ended purchase, even while another purchase grants access.
     PlanId:
       type: string
       enum: [monthly, yearly]

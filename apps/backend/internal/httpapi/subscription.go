@@ -18,11 +18,17 @@ func (s *Server) GetSubscription(ctx context.Context, _ oapi.GetSubscriptionRequ
 
 func (s *Server) SubmitReceipt(ctx context.Context, request oapi.SubmitReceiptRequestObject) (oapi.SubmitReceiptResponseObject, error) {
 	ctx, caller := unwrapContext(ctx)
-	userSubscription, err := s.Subscriptions.SubmitReceipt(ctx, caller.UserID, request.Body.Receipt)
+	confirmation, err := s.Subscriptions.SubmitReceipt(ctx, caller.UserID, request.Body.Receipt)
 	if err != nil {
 		return nil, err
 	}
-	return oapi.SubmitReceipt200JSONResponse(toAPISubscription(userSubscription)), nil
+	userSubscription := toAPISubscription(confirmation.Subscription)
+	return oapi.SubmitReceipt200JSONResponse{
+		Status:              userSubscription.Status,
+		PlanID:              userSubscription.PlanID,
+		PremiumUntil:        userSubscription.PremiumUntil,
+		ReceiptGrantsAccess: confirmation.ReceiptGrantsAccess,
+	}, nil
 }
 
 func toAPISubscription(source subscription.Subscription) oapi.Subscription {

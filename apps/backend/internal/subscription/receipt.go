@@ -19,23 +19,34 @@ var errReceiptAlreadyClaimed = apperror.New(apperror.Conflict, "receipt_already_
 // Each submission costs one request of the store's API quota.
 var receiptLimit = ratelimit.Limit{Name: "receipt_per_user", MaxCount: 60, Window: time.Hour}
 
-// SubmitReceipt verifies receipt, assigns its purchase to userID and returns the resulting subscription.
-func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt string) (Subscription, error) {
+// Confirmation is the result of an accepted receipt.
+type Confirmation struct {
+	Subscription Subscription
+	// ReceiptGrantsAccess is false for an ended purchase, even while another purchase grants access.
+	ReceiptGrantsAccess bool
+}
+
+// SubmitReceipt verifies receipt and assigns its purchase to userID.
+func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt string) (Confirmation, error) {
 	if err := s.limiter.Consume(ctx, receiptLimit, userID.String()); err != nil {
-		return Subscription{}, err
+		return Confirmation{}, err
 	}
 	verifiedAt := s.now()
 	purchase, err := s.verifier.VerifyReceipt(ctx, receipt)
 	if errors.Is(err, ErrReceiptInvalid) {
-		return Subscription{}, err
+		return Confirmation{}, err
 	}
 	if err != nil {
-		return Subscription{}, fmt.Errorf("verify receipt of user_id %s: %w: %w", userID, errStoreUnavailable, err)
+		return Confirmation{}, fmt.Errorf("verify receipt of user_id %s: %w: %w", userID, errStoreUnavailable, err)
 	}
 	if err := s.savePurchase(ctx, userID, purchase, verifiedAt); err != nil {
-		return Subscription{}, err
+		return Confirmation{}, err
 	}
-	return s.GetSubscription(ctx, userID)
+	subscription, err := s.GetSubscription(ctx, userID)
+	if err != nil {
+		return Confirmation{}, err
+	}
+	return Confirmation{Subscription: subscription, ReceiptGrantsAccess: purchase.getPremiumUntil().After(s.now())}, nil
 }
 
 // savePurchase stores purchase and derives users.premium_until. verifiedAt is the start of the

@@ -24,6 +24,26 @@ func TestPurchaseGrantsPremiumAccess(t *testing.T) {
 	require.True(t, f.hasPremiumAccess(f.user))
 }
 
+func TestReceiptOfAnActivePurchaseGrantsAccess(t *testing.T) {
+	f := newFixture(t)
+
+	response := submitReceipt(f.user, f.createReceipt(storeAccountID, subscription.PlanMonthly))
+
+	require.True(t, apitest.Decode[oapi.ReceiptConfirmation](response).ReceiptGrantsAccess)
+}
+
+func TestExpiredReceiptGrantsNoAccessBesideAnActivePurchase(t *testing.T) {
+	f := newFixture(t)
+	expiredReceipt := f.purchasePlan(subscription.PlanMonthly)
+	f.applyStoreEvent(fakestore.EventExpire)
+	submitReceipt(f.user, f.createReceipt("other-store-account", subscription.PlanYearly))
+
+	confirmation := apitest.Decode[oapi.ReceiptConfirmation](submitReceipt(f.user, expiredReceipt))
+
+	require.Equal(t, oapi.SubscriptionStatusActive, confirmation.Status)
+	require.False(t, confirmation.ReceiptGrantsAccess)
+}
+
 func TestPurchaseLastsOneCalendarPeriod(t *testing.T) {
 	testCases := []struct {
 		planID                        subscription.PlanID

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { createBillingFixture, PAID_BILLING_STATUS } from '../../../test/billingFixture';
+import {
+  createBillingFixture,
+  PAID_BILLING_STATUS,
+  RECEIPT_ROUTE,
+} from '../../../test/billingFixture';
 import { ACTIVE_SUBSCRIPTION } from '../../../test/premium';
 import { pressControl } from '../../../test/TestDevice';
 
@@ -46,6 +50,20 @@ it('switches to the other plan', async () => {
 
 it('starts no second subscription from another store account', async () => {
   const { billing, launchSubscriptionScreen } = await createBillingFixture(ACTIVE_SUBSCRIPTION);
+  await launchSubscriptionScreen();
+
+  await pressControl(/Switch to monthly/);
+  await pressControl('Switch plan');
+
+  expect(await screen.findByText('Bought with another store account')).toBeOnTheScreen();
+  expect(billing.purchase).not.toHaveBeenCalled();
+});
+
+it('starts no second subscription from a store account whose own has ended', async () => {
+  const { api, billing, launchSubscriptionScreen } =
+    await createBillingFixture(ACTIVE_SUBSCRIPTION);
+  billing.status.mockResolvedValue(PAID_BILLING_STATUS);
+  api.setHandler(RECEIPT_ROUTE, () => ({ ...ACTIVE_SUBSCRIPTION, receiptGrantsAccess: false }));
   await launchSubscriptionScreen();
 
   await pressControl(/Switch to monthly/);

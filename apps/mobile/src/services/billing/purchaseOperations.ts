@@ -66,7 +66,8 @@ export async function restorePurchase(runtime: Runtime): Promise<PurchaseOutcome
 export async function switchPlan(runtime: Runtime, planId: PlanId): Promise<PurchaseOutcome> {
   const { receipt } = await runtime.billing.status();
   if (receipt === null) return 'other_store_account';
-  const { kind } = await sendReceipt(runtime, receipt);
-  if (kind === 'accepted') return purchasePlan(runtime, planId);
-  return kind === 'unconfirmed' ? 'failed' : 'other_store_account';
+  const result = await sendReceipt(runtime, receipt);
+  if (result.kind === 'accepted' && result.receiptGrantsAccess)
+    return purchasePlan(runtime, planId);
+  return result.kind === 'unconfirmed' ? 'failed' : 'other_store_account';
 }

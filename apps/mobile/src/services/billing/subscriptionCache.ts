@@ -23,13 +23,14 @@ export const UNCONFIRMED_RECEIPT: LocalValue<string | null> = {
 };
 
 type ReceiptResult =
-  | { kind: 'accepted'; subscription: Subscription }
+  | { kind: 'accepted'; subscription: Subscription; receiptGrantsAccess: boolean }
   | { kind: 'receipt_invalid' | 'receipt_already_claimed' | 'unconfirmed' };
 
 export async function sendReceipt({ api }: Runtime, receipt: string): Promise<ReceiptResult> {
   try {
     const { data } = await submitReceipt({ client: api, body: { receipt } });
-    return { kind: 'accepted', subscription: data };
+    const { receiptGrantsAccess, ...subscription } = data;
+    return { kind: 'accepted', subscription, receiptGrantsAccess };
   } catch (error) {
     const { code } = getApiError(error);
     const isRejected = code === 'receipt_invalid' || code === 'receipt_already_claimed';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useRuntime } from '../../runtime/RuntimeContext';
+import { useRuntime } from './RuntimeContext';
 
 /** Deletes cached reports, exports and import copies at launch and at sign-out. */
 export function useTemporaryFileCleanup(): void {

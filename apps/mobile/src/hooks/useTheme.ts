@@ -12,6 +12,10 @@ export function useTheme(): Theme {
   return use(ThemeContext);
 }
 
+export function useFontScale(): number {
+  return use(FontScaleContext);
+}
+
 /** Builds a stylesheet once per theme and returns the hook that selects it. */
 export function createStyles<
   const Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>,

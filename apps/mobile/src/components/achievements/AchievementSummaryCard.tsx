@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useAchievements } from '../../hooks/achievements/useAchievements';
+import { useFontScale } from '../../hooks/useTheme';
 import { Card, Column, QueryFallback, Row, SectionHeader, Text } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
 import { formatEarnedCount } from './formatEarnedCount';
@@ -13,7 +14,7 @@ const EMBLEM_SIZE = 50;
 export function AchievementSummaryCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const query = useAchievements();
   if (!query.data) return <QueryFallback query={query} skeletonHeights={[156]} />;
 

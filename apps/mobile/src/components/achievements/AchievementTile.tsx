@@ -1,7 +1,8 @@
 import { toLocalDate, type AchievementProgress } from '@tidelle/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useFontScale } from '../../hooks/useTheme';
 import { formatDate } from '../../i18n/formatters';
 import { Card, Column, ProgressBar, Text } from '../common';
 import { AchievementEmblem } from './AchievementEmblem';
@@ -10,7 +11,7 @@ const MIN_WIDTH = 130;
 
 export function AchievementTile({ code, earnedAt, value, target }: AchievementProgress) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const name = t(`achievements.${code}.name`);
   return (
     <Card style={[styles.tile, { flexBasis: MIN_WIDTH * fontScale }]}>

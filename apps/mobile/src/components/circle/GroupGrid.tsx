@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { GroupSlug } from '@tidelle/api-client';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '../../constants/theme';
-import { createStyles, useTheme } from '../../hooks/useTheme';
+import { createStyles, useFontScale, useTheme } from '../../hooks/useTheme';
 import { Card, Column, Icon, Row, Text } from '../common';
 import { GROUP_APPEARANCE, GROUP_SLUGS } from './groups';
 
@@ -17,7 +17,7 @@ function GroupCard({ group }: { group: GroupSlug }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { icon, tone } = GROUP_APPEARANCE[group];
   return (
     <Card

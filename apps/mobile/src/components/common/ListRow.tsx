@@ -1,8 +1,8 @@
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, type Tone } from '../../constants/theme';
-import { FontScaleContext } from '../../hooks/useTheme';
+import { useFontScale } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Column } from './Layout';
@@ -34,7 +34,7 @@ export function ListRow({
   onPress,
   ...touchableProps
 }: ListRowProps) {
-  const isTextLarge = use(FontScaleContext) > LARGE_FONT_SCALE;
+  const isTextLarge = useFontScale() > LARGE_FONT_SCALE;
   const content = (
     <>
       {icon && !isTextLarge && <IconTile icon={icon} tone={tone} />}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { RADIUS, SPACING, type ColorName } from '../../constants/theme';
-import { createStyles, useTheme } from '../../hooks/useTheme';
+import { createStyles, useFontScale, useTheme } from '../../hooks/useTheme';
 import { playHaptic } from '../../services/feedback/haptics';
 import { Touchable } from './Touchable';
 
@@ -28,7 +27,7 @@ export function OptionTile({
 }: OptionTileProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const selectedStyle = {
     borderColor: colors[selectedColor ?? 'primary'],
     backgroundColor: colors[selectedColor ?? 'primaryTint'],

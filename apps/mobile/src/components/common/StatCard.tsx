@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useTheme';
 import { Card } from './Card';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -16,7 +17,8 @@ interface StatCardProps {
 
 /** One figure in a wrapping `Row`. */
 export function StatCard({ value, unit, label }: StatCardProps) {
-  const { fontScale, width } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Card style={[styles.card, { flexBasis: MIN_WIDTH * fontScale }]}>
       <Column accessible role="group" aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}>

@@ -1,9 +1,8 @@
-import { use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { FONT_FAMILIES } from '../../constants/fonts';
 import { MAX_FONT_SCALE, TYPOGRAPHY, type ColorName } from '../../constants/theme';
-import { FontScaleContext, useTheme } from '../../hooks/useTheme';
+import { useFontScale, useTheme } from '../../hooks/useTheme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -24,7 +23,7 @@ export function Text({
   const { colors } = useTheme();
   const { weight: defaultWeight, fontSize, lineHeight, letterSpacing } = TYPOGRAPHY[variant];
   // Android's own scaling applies maxFontSizeMultiplier to fontSize but not to lineHeight.
-  const scale = Math.min(use(FontScaleContext), maxFontSizeMultiplier ?? MAX_FONT_SCALE);
+  const scale = Math.min(useFontScale(), maxFontSizeMultiplier ?? MAX_FONT_SCALE);
   const metrics = { fontSize: fontSize * scale, lineHeight: lineHeight * scale, letterSpacing };
   const fontFamily = FONT_FAMILIES[weight ?? defaultWeight];
   return (

@@ -1,7 +1,7 @@
 import type { Completion } from '@tidelle/core';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
+import { useFontScale } from '../../hooks/useTheme';
 import { Column, ProgressBar, Row, Text } from '../common';
 import { formatCompletion } from './formatCompletion';
 
@@ -16,7 +16,7 @@ interface CompletionRowProps {
 
 export function CompletionRow({ label, completion, color }: CompletionRowProps) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { doneCount, scheduledCount, percent } = completion;
   return (
     <Row>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { createStyles } from '../../hooks/useTheme';
+import { createStyles, useFontScale } from '../../hooks/useTheme';
 import type { ReportContent } from '../../services/report/reportContent';
 import { Card, Column, Row, Text } from '../common';
 
@@ -11,7 +10,7 @@ const MIN_FIGURE_WIDTH = 116;
 export function ReportSummaryCard({ content }: { content: ReportContent }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   return (
     <Card>
       <Column style={styles.header}>

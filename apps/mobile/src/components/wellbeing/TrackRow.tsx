@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useDownloadStatus } from '../../hooks/audio/useDownloads';
 import { useOpenTrack } from '../../hooks/audio/useOpenTrack';
+import { useFontScale } from '../../hooks/useTheme';
 import { Badge, Column, Icon, IconTile, Row, Text, Touchable } from '../common';
 import { DownloadButton } from './DownloadButton';
 import { TrackArtwork } from './TrackArtwork';
@@ -23,7 +24,8 @@ interface TrackRowProps {
 
 function PremiumMark() {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   return width / fontScale < MIN_BADGE_WINDOW_WIDTH ? (
     <IconTile icon="lock-closed" size={28} />
   ) : (

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../dates/localDate';
-import { countCodePoints, sanitizeText } from '../text/text';
+import { sanitizeText } from '../text/text';
 import { getLatestSchedule, isHabitArchived } from './schedule';
 import type { Habit, HabitSchedule } from './types';
 
@@ -11,13 +11,6 @@ const MAX_FREE_HABIT_COUNT = 3;
 /** The fields of the Habit Editor. */
 export type HabitDraft = Pick<Habit, 'name' | 'emoji' | 'color' | 'reminderTime'> &
   Pick<HabitSchedule, 'weekdays' | 'phases' | 'steps'>;
-
-/** Validates a habit name or a step title. */
-export function validateHabitText(text: string): 'empty' | 'too_long' | null {
-  const length = countCodePoints(sanitizeText(text));
-  if (length === 0) return 'empty';
-  return length > MAX_HABIT_TEXT_LENGTH ? 'too_long' : null;
-}
 
 export function isFreeHabitLimitReached(habits: readonly Habit[]): boolean {
   return habits.filter((habit) => !isHabitArchived(habit)).length >= MAX_FREE_HABIT_COUNT;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -7,22 +6,24 @@ import { useRequestEmailCode } from '../../hooks/auth/useEmailSignIn';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { Button, TextField } from '../common';
 
-const emailFormSchema = z.object({
-  email: z.string().trim().toLowerCase().pipe(z.email().max(254)),
-});
+const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(254));
 
 /** Collects an address and requests a code for it. */
 export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void }) {
   const { t } = useTranslation();
   const codeRequest = useRequestEmailCode();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(emailFormSchema),
-    defaultValues: { email: '' },
+  const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
+  const { field, fieldState } = useController({
+    control,
+    name: 'email',
+    rules: {
+      validate: (email) => emailSchema.safeParse(email).success || t('errors.api.invalid_email'),
+    },
   });
-  const { field, fieldState } = useController({ control, name: 'email' });
-  const submitForm = handleSubmit(({ email }) =>
-    codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) }),
-  );
+  const submitForm = handleSubmit((values) => {
+    const email = emailSchema.parse(values.email);
+    codeRequest.mutate(email, { onSuccess: () => onCodeSent(email) });
+  });
 
   return (
     <>
@@ -31,9 +32,7 @@ export function EmailForm({ onCodeSent }: { onCodeSent: (email: string) => void 
         placeholder={t('auth.emailPlaceholder')}
         value={field.value}
         error={
-          fieldState.invalid
-            ? t('errors.api.invalid_email')
-            : codeRequest.error && getErrorMessage(codeRequest.error)
+          fieldState.error?.message ?? (codeRequest.error && getErrorMessage(codeRequest.error))
         }
         inputMode="email"
         autoComplete="email"

@@ -1,7 +1,8 @@
-import { countCodePoints, MAX_CUSTOM_SYMPTOM_LENGTH, sanitizeText } from '@tidelle/core';
+import { MAX_CUSTOM_SYMPTOM_LENGTH, sanitizeText } from '@tidelle/core';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useTextRules } from '../../hooks/useTextRules';
 import { Button, Sheet, TextField } from '../common';
 
 interface CustomSymptomSheetProps {
@@ -16,18 +17,9 @@ function CustomSymptomForm({ onAdd }: Pick<CustomSymptomSheetProps, 'onAdd'>) {
   const { field, fieldState } = useController({
     control,
     name: 'label',
-    rules: { validate: validateLabel },
+    rules: useTextRules(MAX_CUSTOM_SYMPTOM_LENGTH, t('dayLog.custom.required')),
   });
   const submitForm = handleSubmit(({ label }) => onAdd(sanitizeText(label)));
-
-  function validateLabel(label: string) {
-    const length = countCodePoints(sanitizeText(label));
-    if (length === 0) return t('dayLog.custom.required');
-    return (
-      length <= MAX_CUSTOM_SYMPTOM_LENGTH ||
-      t('errors.tooLong', { limit: MAX_CUSTOM_SYMPTOM_LENGTH })
-    );
-  }
 
   return (
     <>

@@ -1,7 +1,8 @@
-import { countCodePoints, MAX_SHARE_LABEL_LENGTH, sanitizeText } from '@tidelle/core';
+import { MAX_SHARE_LABEL_LENGTH, sanitizeText } from '@tidelle/core';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useTextRules } from '../../hooks/useTextRules';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { Button, Text, TextField } from '../common';
 
@@ -17,14 +18,7 @@ export function ShareForm({ isSubmitting, submitError, onSubmit }: ShareFormProp
   const { field, fieldState } = useController({
     control: form.control,
     name: 'label',
-    rules: {
-      validate: {
-        isPresent: (label) => sanitizeText(label) !== '' || t('sharing.create.required'),
-        isWithinLimit: (label) =>
-          countCodePoints(sanitizeText(label)) <= MAX_SHARE_LABEL_LENGTH ||
-          t('errors.tooLong', { limit: MAX_SHARE_LABEL_LENGTH }),
-      },
-    },
+    rules: useTextRules(MAX_SHARE_LABEL_LENGTH, t('sharing.create.required')),
   });
 
   function submitForm() {

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { createPost, type Post } from '@tidelle/api-client';
-import { sanitizeText } from '@tidelle/core';
+import { sanitizeText, validateText } from '@tidelle/core';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,6 @@ import {
   createDraftValue,
   getAnonymityLock,
   MAX_POST_LENGTH,
-  validatePostBody,
   type PostDraft,
   type PostTarget,
 } from '../../services/circle/postDraft';
@@ -54,7 +53,7 @@ export function usePostForm(target: PostTarget, storedDraft: PostDraft | null) {
   );
   const anonymityLock = getAnonymityLock(target);
   const isAnonymous = anonymityLock !== null || draft.isAnonymous;
-  const validationError = validatePostBody(draft.body);
+  const validationError = validateText(draft.body, MAX_POST_LENGTH);
 
   function updateDraft(changes: Partial<PostDraft>) {
     const newDraft = { ...draft, ...changes, idempotencyKey: randomUUID() };
@@ -79,7 +78,7 @@ export function usePostForm(target: PostTarget, storedDraft: PostDraft | null) {
   }
 
   function getFormError(): string | null {
-    if (validationError === 'tooLong') return t('errors.tooLong', { limit: MAX_POST_LENGTH });
+    if (validationError === 'too_long') return t('errors.tooLong', { limit: MAX_POST_LENGTH });
     if (validationError === 'empty' && wasValidated) return t('circle.composer.required');
     if (remainingSeconds > 0)
       return t('circle.composer.rateLimited', { duration: formatDuration(remainingSeconds) });

@@ -22,9 +22,9 @@ import { StepsField } from '../../components/habits/editor/StepsField';
 import { WeekdaysField } from '../../components/habits/editor/WeekdaysField';
 import { EMPTY_HABIT_DRAFT } from '../../components/habits/habitTemplates';
 import { saveHabit } from '../../database/repositories/habitRepository';
-import { useHabitTextRules } from '../../hooks/habits/useHabitTextRules';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRecordMutation } from '../../hooks/useRecordMutation';
+import { useTextRules } from '../../hooks/useTextRules';
 import type { ScreenProps } from '../../navigation/RootStack';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { pickChangedValues } from '../../services/forms/changedValues';
@@ -40,7 +40,7 @@ export function HabitEditorScreen({ route: { params } }: ScreenProps<'HabitEdito
     formState: { errors, isDirty },
     handleSubmit,
   } = useForm<HabitDraft>({ defaultValues: initialDraft });
-  const nameRules = useHabitTextRules(t('habits.editor.nameMissing'));
+  const nameRules = useTextRules(MAX_HABIT_TEXT_LENGTH, t('habits.editor.nameMissing'));
   const closeScreen = useDiscardGuard(isDirty);
   const saveMutation = useRecordMutation(saveHabit);
   const submitForm = handleSubmit((draft) => {

@@ -1,5 +1,4 @@
 import type { GroupSlug, Post } from '@tidelle/api-client';
-import { countCodePoints, sanitizeText } from '@tidelle/core';
 
 import type { LocalValue } from '../../database/localValues';
 
@@ -26,10 +25,4 @@ export function createDraftValue({ group, parent }: PostTarget): LocalValue<Post
 export function getAnonymityLock({ group, parent }: PostTarget) {
   if (group === 'venting') return 'venting';
   return parent?.isMine && parent.authorName === null ? 'ownAnonymousPost' : null;
-}
-
-export function validatePostBody(body: string): 'empty' | 'tooLong' | null {
-  const length = countCodePoints(sanitizeText(body));
-  if (length === 0) return 'empty';
-  return length > MAX_POST_LENGTH ? 'tooLong' : null;
 }

@@ -1,9 +1,10 @@
+import { MAX_HABIT_TEXT_LENGTH } from '@tidelle/core';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
-import { useHabitTextRules } from '../../../hooks/habits/useHabitTextRules';
+import { useTextRules } from '../../../hooks/useTextRules';
 import { IconButton, TextField } from '../../common';
 import type { HabitFieldProps } from './HabitFieldProps';
 
@@ -16,7 +17,7 @@ interface StepRowProps extends HabitFieldProps {
 
 export function StepRow({ control, index, stepCount, onMove, onRemove }: StepRowProps) {
   const { t } = useTranslation();
-  const rules = useHabitTextRules(t('habits.editor.stepMissing'));
+  const rules = useTextRules(MAX_HABIT_TEXT_LENGTH, t('habits.editor.stepMissing'));
   const number = index + 1;
   return (
     <View style={styles.row}>

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../dates/localDate';
 import { getCheckIds } from './checkedDays';
 import type { HabitDay } from './habitDays';
-import { HABIT_PHASES, toHabitPhase, type HabitPhase } from './habitPhases';
+import { HABIT_PHASES, toPhaseGroup, type HabitPhase } from './habitPhases';
 import type { PhaseTimeline } from './phaseTimeline';
 import { isHabitDone, SKIP_CHECK_ID } from './schedule';
 import { breaksStreak } from './streaks';
@@ -39,7 +39,7 @@ export function calculatePhaseCompletions(
   const daysByPhase = new Map<HabitPhase, HabitDay[]>(HABIT_PHASES.map((phase) => [phase, []]));
   for (const day of days.filter(isCountedDay)) {
     const phaseDay = timeline.getPhaseDay(day.dayNumber);
-    if (phaseDay) daysByPhase.get(toHabitPhase(phaseDay.phase, hideFertileDays))?.push(day);
+    if (phaseDay) daysByPhase.get(toPhaseGroup(phaseDay.phase, hideFertileDays))?.push(day);
   }
   return [...daysByPhase]
     .map(([phase, phaseDays]) => ({ phase, ...calculateCompletion(phaseDays) }))

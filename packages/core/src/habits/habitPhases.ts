@@ -5,7 +5,7 @@ export const HABIT_PHASES = ['menstruation', 'follicular', 'fertile', 'luteal', 
 
 export type HabitPhase = (typeof HABIT_PHASES)[number];
 
-export function toHabitPhase(phase: Phase, hideFertileDays: boolean): HabitPhase {
+export function toPhaseGroup(phase: Phase, hideFertileDays: boolean): HabitPhase {
   const visiblePhase = getVisiblePhase(phase, hideFertileDays);
   return visiblePhase === 'ovulation' ? 'fertile' : visiblePhase;
 }
@@ -15,7 +15,7 @@ export function getVisibleHabitPhases(
   phases: readonly Phase[],
   hideFertileDays: boolean,
 ): HabitPhase[] {
-  const visiblePhases = phases.map((phase) => toHabitPhase(phase, hideFertileDays));
+  const visiblePhases = phases.map((phase) => toPhaseGroup(phase, hideFertileDays));
   return HABIT_PHASES.filter((phase) => visiblePhases.includes(phase));
 }
 
@@ -25,7 +25,7 @@ export function toggleHabitPhase(
   toggledPhase: HabitPhase,
   hideFertileDays: boolean,
 ): HabitPhase[] {
-  const isToggled = (phase: Phase) => toHabitPhase(phase, hideFertileDays) === toggledPhase;
+  const isToggled = (phase: Phase) => toPhaseGroup(phase, hideFertileDays) === toggledPhase;
   const selectedPhases = getVisibleHabitPhases(phases, false);
   return HABIT_PHASES.filter((phase) =>
     isToggled(phase) ? !phases.some(isToggled) : selectedPhases.includes(phase),

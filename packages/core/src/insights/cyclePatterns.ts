@@ -1,6 +1,6 @@
 import { getPhase, type Phase } from '../cycles';
 import type { DayEntry, Mood } from '../dayEntries/dayEntry';
-import { toHabitPhase } from '../habits';
+import { toPhaseGroup } from '../habits';
 import { isCountedCycle, type CycleSummary } from './cycleSummaries';
 import { groupByMood, groupBySymptom, listCycleEntries, type CycleEntry } from './occurrences';
 
@@ -48,7 +48,7 @@ export function findCyclePatterns(
 ): CyclePattern[] {
   function getPatternPhase(cycle: CycleSummary, cycleDay: number): Phase {
     const phase = getPhase(cycleDay, cycle.dayCount, cycle.displayedPeriodLength);
-    return toHabitPhase(phase, hideFertileDays);
+    return toPhaseGroup(phase, hideFertileDays);
   }
 
   const countedCycles = cycles.filter(isCountedCycle);

@@ -55,10 +55,13 @@ it('sets loggedOn to today for a period from another tracker', () => {
   expect(plan.cycles[0]?.loggedOn).toBe(TODAY);
 });
 
-it('excludes a cycle that starts during the current pause', () => {
-  const plan = planRestore(POPULATED_ACCOUNT, { profile: buildProfile(PAUSE) });
+it.each([
+  ['2026-10-20', [true, true]],
+  ['2026-11-05', [false, true]],
+])('with a pause since %s, excludes the cycles that overlap it', (pausedSince, expected) => {
+  const plan = planRestore(POPULATED_ACCOUNT, { profile: buildProfile({ ...PAUSE, pausedSince }) });
 
-  expect(plan.cycles.map(({ excluded }) => excluded)).toEqual([false, true]);
+  expect(plan.cycles.map(({ excluded }) => excluded)).toEqual(expected);
 });
 
 it('omits the checks of an unknown habit', () => {

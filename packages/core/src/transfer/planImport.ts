@@ -1,4 +1,4 @@
-import { normalizeCycles, validatePeriod } from '../cycles';
+import { normalizeCycles, overlapsPause, validatePeriod } from '../cycles';
 import type { LocalDate } from '../dates/localDate';
 import { DEFAULT_PROFILE, type Profile } from '../profile/profile';
 import type { AccountRecords } from './recordSchemas';
@@ -40,8 +40,8 @@ function planProfile(imported: Profile, stored: AccountRecords): Partial<Profile
 }
 
 function planCycles(parsed: ParsedImport, stored: AccountRecords, today: LocalDate) {
-  const { pausedSince } = stored.profile;
   const storedCycles = normalizeCycles(stored.cycles);
+  const allPeriods = [...storedCycles, ...parsed.cycles];
   const storedStartDates = new Set(stored.cycles.map(({ startDate }) => startDate));
   const cycles: AccountRecords['cycles'] = [];
   const skippedCycles: SkippedRow[] = [];
@@ -52,7 +52,7 @@ function planCycles(parsed: ParsedImport, stored: AccountRecords, today: LocalDa
     } else if (validatePeriod(cycle, storedCycles, today)) {
       skippedCycles.push({ reason: 'overlapping_period', date: startDate });
     } else {
-      const excluded = cycle.excluded || (pausedSince !== null && startDate >= pausedSince);
+      const excluded = cycle.excluded || overlapsPause(startDate, allPeriods, stored.profile);
       cycles.push({ startDate, endDate, excluded, lengthConfirmed, loggedOn });
     }
   }

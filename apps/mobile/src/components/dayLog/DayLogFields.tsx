@@ -20,7 +20,7 @@ function SymptomsError({ control }: Pick<DayLogFieldsProps, 'control'>) {
   return <FieldError message={useFormState({ control }).errors.symptoms?.message} />;
 }
 
-/** Memoized so that the state changes of a save do not render the pickers again. */
+/** Memoized so that a reload of the saved entry does not render the pickers again. */
 export const DayLogFields = memo(function DayLogFields({
   control,
   rankedSymptoms,

@@ -1,14 +1,13 @@
-import { isDayEntryEmpty, sanitizeText, type DayEntry } from '@tidelle/core';
-import { useState, type ReactNode } from 'react';
+import { isDayEntryEmpty, type DayEntry } from '@tidelle/core';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useSaveDayEntry } from '../../hooks/cycle/useSaveDayEntry';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useRecordMutation } from '../../hooks/useRecordMutation';
-import { pickChangedValues } from '../../services/forms/changedValues';
 import { Button, Screen } from '../common';
 import { DayLogFields, type DayLogValues } from './DayLogFields';
+import { SaveDayButton } from './SaveDayButton';
 
 interface DayLogFormProps {
   header: ReactNode;
@@ -23,25 +22,15 @@ export function DayLogForm({ header, entry, rankedSymptoms }: DayLogFormProps) {
     formState: { isDirty },
     handleSubmit,
   } = useForm<DayLogValues>({ defaultValues: { ...entry, note: entry.note ?? '' } });
-  const [initialEntry] = useState(entry);
   const closeScreen = useDiscardGuard(isDirty);
-  const saveEntry = useSaveDayEntry(entry);
   const clearEntry = useRecordMutation((editor) => editor.deleteRecords('dayEntry', [entry.date]), {
     undoMessage: t('dayLog.cleared'),
-  });
-  const submitForm = handleSubmit((values) => {
-    if (saveEntry.isPending) return;
-    const changes = pickChangedValues(
-      { ...values, note: sanitizeText(values.note) || null },
-      initialEntry,
-    );
-    saveEntry.mutate({ ...entry, ...changes }, { onSuccess: closeScreen });
   });
 
   return (
     <Screen
       header={header}
-      footer={<Button label={t('common.save')} onPress={() => void submitForm()} />}
+      footer={<SaveDayButton entry={entry} handleSubmit={handleSubmit} onSaved={closeScreen} />}
     >
       <DayLogFields control={control} rankedSymptoms={rankedSymptoms} />
       {!isDayEntryEmpty(entry) && (

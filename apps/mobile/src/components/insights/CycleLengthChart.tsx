@@ -55,7 +55,7 @@ export function CycleLengthChart({ cycles, selectedStartDate, onSelect }: CycleL
           offset: index * columnWidth,
         })}
         initialNumToRender={Math.ceil(visibleBarCount)}
-        windowSize={3}
+        windowSize={2}
         showsHorizontalScrollIndicator={false}
         ListFooterComponent={<View style={{ width: fadeWidth }} />}
         renderItem={({ item: cycle, index }) => {

@@ -12,15 +12,20 @@ import { parseCheckKey, readCheckedDays } from '../../database/repositories/habi
 import { toQueryOptions, type LocalQuery } from '../../runtime/localQuery';
 import { useRuntime } from '../../runtime/RuntimeContext';
 
-const QUERY_NAME = 'checkedDays';
+function createKeyPrefix(isOptimistic: boolean) {
+  return ['checkedDays', { isOptimistic }];
+}
 
 /** Covers every habit when `habitId` is omitted. */
 export function createCheckedDaysQuery(
   range: DateRange,
   habitId?: string,
 ): LocalQuery<CheckedDaysByHabit> {
+  // Only Today (one day) and Habit Detail (one habit) have checkboxes. Other queries reload after
+  // the write, so that a hidden screen does not delay the check mark.
+  const isOptimistic = range.startDate === range.endDate || habitId !== undefined;
   return {
-    queryKey: [QUERY_NAME, range, habitId],
+    queryKey: [...createKeyPrefix(isOptimistic), range, habitId],
     read: (queries) => readCheckedDays(queries, range, habitId ? [habitId] : undefined),
     dependsOnRecord(key) {
       // A pull can deliver a habit after its checks, which a read of every habit then left out.
@@ -46,9 +51,12 @@ export function useHabitChecks(habitId: string, range: DateRange): CheckedDay[] 
   return useCheckedDays(range, (checkedDays) => checkedDays[habitId]).data ?? [];
 }
 
-function getAffectedQueries(check: HabitCheck): QueryFilters {
+function getOptimisticQueries(check: HabitCheck): QueryFilters {
   const key = { entity: 'habitCheck', id: getRecordId('habitCheck', check) } as const;
-  return { queryKey: [QUERY_NAME], predicate: ({ meta }) => meta?.dependsOnRecord?.(key) ?? false };
+  return {
+    queryKey: createKeyPrefix(true),
+    predicate: ({ meta }) => meta?.dependsOnRecord?.(key) ?? false,
+  };
 }
 
 /** Displays a check before it is stored, and restores the stored state if the write fails. */
@@ -58,7 +66,7 @@ export function useSaveHabitCheck() {
     mutationFn: (check: HabitCheck) =>
       records.edit((editor) => editor.saveRecord('habitCheck', check)),
     async onMutate(check) {
-      const filters = getAffectedQueries(check);
+      const filters = getOptimisticQueries(check);
       await queryClient.cancelQueries(filters);
       queryClient.setQueriesData<CheckedDaysByHabit>(
         filters,
@@ -66,7 +74,7 @@ export function useSaveHabitCheck() {
       );
     },
     async onSettled(changes, _error, check) {
-      if (!changes?.length) await queryClient.invalidateQueries(getAffectedQueries(check));
+      if (!changes?.length) await queryClient.invalidateQueries(getOptimisticQueries(check));
     },
   }).mutate;
 }

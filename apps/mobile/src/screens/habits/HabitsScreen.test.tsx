@@ -40,6 +40,18 @@ it('totals the scheduled days of the week', async () => {
   expect(await screen.findByText('2 of 4 scheduled days done')).toBeOnTheScreen();
 });
 
+it('includes a check that was made on Today while the tab was hidden', async () => {
+  await openHabitsTab({ seedRecords: seedHabits([WATER]) });
+  await pressControl('Today', 'tab');
+
+  await pressControl('Water', 'checkbox');
+  await pressControl('Habits', 'tab');
+
+  expect(
+    await screen.findByRole('button', { name: /^50%.*1 of 2 scheduled days done/ }),
+  ).toBeOnTheScreen();
+});
+
 it.each<[string, DeviceOptions]>([
   ['Starts once you log a period', { periods: [] }],
   [

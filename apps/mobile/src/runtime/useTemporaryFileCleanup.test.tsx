@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { launchApp } from '../../../test/TestDevice';
+import { launchApp } from '../../test/TestDevice';
 
 async function launchWithFileSharer(deleteTemporaryFiles = jest.fn()) {
   const fileSharer = { shareTextFile: jest.fn(), sharePdf: jest.fn(), deleteTemporaryFiles };

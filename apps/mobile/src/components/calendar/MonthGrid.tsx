@@ -1,5 +1,5 @@
 import { addMonths, listWeekdays, type LocalDate } from '@tidelle/core';
-import { createContext, memo, use, type ReactNode } from 'react';
+import { createContext, memo, use, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
@@ -48,12 +48,15 @@ const WeekdayLabels = memo(function WeekdayLabels({ weekStart }: { weekStart: nu
 export function MonthGrid({ month, onMonthChange, renderDay }: MonthGridProps) {
   const { t } = useTranslation();
   const weekStart = useWeekStart();
+  const announcedMonth = useRef(month);
+  const changeMonth = (offset: -1 | 1) => onMonthChange(addMonths(month, offset));
 
-  function changeMonth(offset: -1 | 1) {
-    const newMonth = addMonths(month, offset);
-    onMonthChange(newMonth);
-    AccessibilityInfo.announceForAccessibility(formatDate(newMonth, 'monthYear'));
-  }
+  // The parent can also change the month. Unlike useAnnouncement, this is silent on mount.
+  useEffect(() => {
+    if (month === announcedMonth.current) return;
+    announcedMonth.current = month;
+    AccessibilityInfo.announceForAccessibility(formatDate(month, 'monthYear'));
+  }, [month]);
 
   return (
     <Column style={styles.container}>

@@ -35,6 +35,15 @@ it('announces the new month to screen readers', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('December 2026');
 });
 
+it('announces the return to the current month', async () => {
+  await openCalendar();
+  await pressControl('Next month');
+
+  await pressControl('Back to today');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('November 2026');
+});
+
 it('returns to the current month', async () => {
   await openCalendar();
   await pressControl('Next month');
